@@ -6,6 +6,22 @@ import type { Logger } from 'pino';
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 const CONNECTION_TIMEOUT_MS = 5000;
 
+// Connection exception, insufficient resources, operator intervention.
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
+const SOCKET_ERROR_CODES = new Set([
+  'EAI_AGAIN',
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
+  'ENOTFOUND',
+  'EPIPE',
+  'ETIMEDOUT',
+]);
+// pg gives these errors no code.
+const DISCONNECT_MESSAGE_PATTERN =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when)/;
+
 export function createPool(databaseUrl: string, logger: Logger): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
@@ -49,4 +65,16 @@ export async function runTransaction<Result>(
   } finally {
     client.release();
   }
+}
+
+/** Tells whether `error`, or its cause, means that PostgreSQL is unreachable or overloaded. */
+export function isDatabaseUnavailable(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  const code = 'code' in error ? String(error.code) : '';
+  return (
+    UNAVAILABLE_SQLSTATE_PATTERN.test(code) ||
+    SOCKET_ERROR_CODES.has(code) ||
+    DISCONNECT_MESSAGE_PATTERN.test(error.message) ||
+    isDatabaseUnavailable(error.cause)
+  );
 }

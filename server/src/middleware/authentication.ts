@@ -12,6 +12,7 @@ export function authenticateRequest(auth: Auth): MiddlewareHandler<RouterEnv> {
       throw new ApiError('unauthorized', 'bearer token is missing, expired or revoked');
     }
     context.set('account', { id: session.user.id, email: session.user.email });
+    context.set('sessionId', session.session.id);
     await next();
   };
 }

@@ -1,6 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 import type { AppDependencies } from '../dependencies.js';
 import { AccountSchema } from '../schemas/account.schema.js';
+import { deleteAccount, revokeSession } from '../services/account.service.js';
 import {
   BEARER_SECURITY,
   COMMON_ERRORS,
@@ -42,7 +43,13 @@ const revokeSessionRoute = createRoute({
 export function createAccountRouter(dependencies: AppDependencies): Router {
   const router = createRouter();
   router.openapi(getAccountRoute, (context) => context.json(context.var.account, 200));
-  router.openAPIRegistry.registerPath(deleteAccountRoute);
-  router.openAPIRegistry.registerPath(revokeSessionRoute);
+  router.openapi(deleteAccountRoute, async (context) => {
+    await deleteAccount(dependencies, context.var.account);
+    return context.body(null, 204);
+  });
+  router.openapi(revokeSessionRoute, async (context) => {
+    await revokeSession(dependencies.pool, context.var.sessionId);
+    return context.body(null, 204);
+  });
   return router;
 }

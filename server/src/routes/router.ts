@@ -5,7 +5,7 @@ import type { Account } from '../schemas/account.schema.js';
 import { ErrorResponseSchema } from '../schemas/error.schema.js';
 
 export interface RouterEnv {
-  Variables: { requestId: string; logger: Logger; account: Account };
+  Variables: { requestId: string; logger: Logger; account: Account; sessionId: string };
 }
 
 export type Router = OpenAPIHono<RouterEnv>;

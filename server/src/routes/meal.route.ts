@@ -1,6 +1,10 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { AppDependencies } from '../dependencies.js';
+import { ApiError } from '../errors.js';
+import { limitBodySize } from '../middleware/bodySize.js';
 import { MealParamsSchema } from '../schemas/meal.schema.js';
+import { findPhoto, reencodePhoto, storePhoto } from '../services/photo.service.js';
+import { deleteMeal } from '../services/sync/push.service.js';
 import {
   BEARER_SECURITY,
   COMMON_ERRORS,
@@ -8,6 +12,9 @@ import {
   describeError,
   type Router,
 } from './router.js';
+
+const MAX_UPLOAD_BYTES = 8 * 1024 * 1024;
+const PHOTO_MAX_AGE_SECONDS = 60 * 60;
 
 const JpegFileSchema = z.file().openapi({ type: 'string', format: 'binary' });
 
@@ -18,6 +25,7 @@ const uploadPhotoRoute = createRoute({
   summary: 'Store or replace the photo of a meal',
   tags: ['Meals'],
   security: BEARER_SECURITY,
+  middleware: limitBodySize(MAX_UPLOAD_BYTES),
   request: {
     params: MealParamsSchema,
     body: {
@@ -60,10 +68,31 @@ const deleteMealRoute = createRoute({
   responses: { 204: { description: 'The meal and its photo are deleted.' }, ...COMMON_ERRORS },
 });
 
-export function createMealRouter(dependencies: AppDependencies): Router {
+export function createMealRouter({ pool }: AppDependencies): Router {
   const router = createRouter();
-  router.openAPIRegistry.registerPath(uploadPhotoRoute);
-  router.openAPIRegistry.registerPath(getPhotoRoute);
-  router.openAPIRegistry.registerPath(deleteMealRoute);
+
+  router.openapi(uploadPhotoRoute, async (context) => {
+    const { photo } = context.req.valid('form');
+    const jpeg = await reencodePhoto(Buffer.from(await photo.arrayBuffer()));
+    await storePhoto(pool, context.var.account.id, context.req.valid('param').id, jpeg);
+    return context.body(null, 204);
+  });
+
+  router.openapi(getPhotoRoute, async (context) => {
+    const { id } = context.req.valid('param');
+    const jpeg = await findPhoto(pool, context.var.account.id, id);
+    if (!jpeg) throw new ApiError('not_found', `meal ${id} has no photo`);
+    return context.body(new Uint8Array(jpeg), 200, {
+      'Content-Type': 'image/jpeg',
+      'Cache-Control': `private, max-age=${PHOTO_MAX_AGE_SECONDS}`,
+      Vary: 'Authorization',
+    });
+  });
+
+  router.openapi(deleteMealRoute, async (context) => {
+    await deleteMeal(pool, context.var.account.id, context.req.valid('param').id);
+    return context.body(null, 204);
+  });
+
   return router;
 }

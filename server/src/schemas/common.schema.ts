@@ -33,7 +33,10 @@ export const InstantSchema = z.iso
   .datetime({ offset: true })
   .regex(/(Z|[+-](0\d|1[0-4]):\d\d)$/, 'must have a UTC offset of at most 14 hours')
   .max(35)
-  .refine((instant) => instant >= MIN_DATE, `must not be before ${MIN_DATE}`)
+  .refine(
+    (instant) => Date.parse(instant) >= Date.parse(MIN_DATE),
+    `must not be before ${MIN_DATE}`,
+  )
   .openapi({ type: 'string', format: 'date-time' });
 
 export const PastInstantSchema = InstantSchema.refine(

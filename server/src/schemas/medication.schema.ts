@@ -52,6 +52,25 @@ export const MedicationScheduleDataSchema = z
       .partial()
       .openapi('ReminderTimes'),
   })
+  .refine(({ timings }) => new Set(timings).size === timings.length, {
+    path: ['timings'],
+    error: 'must not repeat a timing',
+  })
+  .refine(
+    ({ frequency, timings }) =>
+      frequency === 'asNeeded'
+        ? timings.every((timing) => timing === 'asNeeded')
+        : !timings.includes('asNeeded'),
+    {
+      path: ['timings'],
+      error: 'must be only asNeeded when frequency is asNeeded, and exclude it otherwise',
+    },
+  )
+  .refine(
+    ({ timings, reminderTimes }) =>
+      timings.every((timing) => timing === 'asNeeded' || timing in reminderTimes),
+    { path: ['reminderTimes'], error: 'must have a time for each scheduled timing' },
+  )
   .openapi('MedicationScheduleData');
 
 export const DoseLogDataSchema = z

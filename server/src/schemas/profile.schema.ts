@@ -17,4 +17,17 @@ export const ProfileDataSchema = z
     healthLinked: z.boolean(),
     createdAt: PastInstantSchema,
   })
+  .refine((profile) => profile.targetSystolic !== null || profile.targetDiastolic === null, {
+    path: ['targetSystolic'],
+    error: 'is required when targetDiastolic is set',
+  })
+  .refine((profile) => profile.targetDiastolic !== null || profile.targetSystolic === null, {
+    path: ['targetDiastolic'],
+    error: 'is required when targetSystolic is set',
+  })
+  .refine(
+    ({ targetSystolic, targetDiastolic }) =>
+      targetSystolic === null || targetDiastolic === null || targetSystolic > targetDiastolic,
+    { path: ['targetSystolic'], error: 'must exceed targetDiastolic' },
+  )
   .openapi('ProfileData');

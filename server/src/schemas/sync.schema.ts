@@ -48,6 +48,10 @@ export const ChangeSchema = z
   ])
   .openapi('Change', { description: 'One version of a record. Null data is a deletion.' });
 
+export const RECORD_TYPES = ChangeSchema.options.map((option) => option.shape.type.value);
+
+export const RecordKeySchema = z.object({ type: z.enum(RECORD_TYPES), id: RecordIdSchema });
+
 /** Items are validated one by one in the service, so that one invalid item blocks no other. */
 export const PushRequestSchema = z
   .object({
@@ -102,6 +106,10 @@ export const PullPageSchema = z
   .openapi('PullPage');
 
 export type Change = z.infer<typeof ChangeSchema>;
+export type RecordType = Change['type'];
+export type ChangeOf<Type extends RecordType> = Extract<Change, { type: Type }>;
+export type RecordData<Type extends RecordType> = NonNullable<ChangeOf<Type>['data']>;
+export type RecordKey = z.infer<typeof RecordKeySchema>;
 export type Rejection = z.infer<typeof RejectionSchema>;
 export type PushResult = z.infer<typeof PushResultSchema>;
 export type PullPage = z.infer<typeof PullPageSchema>;

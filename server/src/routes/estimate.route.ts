@@ -1,6 +1,10 @@
 import { createRoute } from '@hono/zod-openapi';
 import type { AppDependencies } from '../dependencies.js';
+import { ApiError } from '../errors.js';
 import { MealEstimateSchema, MealParamsSchema } from '../schemas/meal.schema.js';
+import { estimateMeal } from '../services/estimator/estimateMeal.js';
+import { findPhoto } from '../services/photo.service.js';
+import { createRateLimiter } from '../services/rateLimit.service.js';
 import {
   BEARER_SECURITY,
   COMMON_ERRORS,
@@ -9,6 +13,8 @@ import {
   describeJson,
   type Router,
 } from './router.js';
+
+const ESTIMATE_LIMIT = { name: 'estimate', maxCount: 30, windowSeconds: 3600 };
 
 const estimateRoute = createRoute({
   method: 'post',
@@ -29,8 +35,22 @@ const estimateRoute = createRoute({
   },
 });
 
-export function createEstimateRouter(dependencies: AppDependencies): Router {
+export function createEstimateRouter({ settings, pool, estimator }: AppDependencies): Router {
   const router = createRouter();
-  router.openAPIRegistry.registerPath(estimateRoute);
+  const rateLimiter = createRateLimiter(pool, ESTIMATE_LIMIT);
+  router.openapi(estimateRoute, async (context) => {
+    const userId = context.var.account.id;
+    const mealId = context.req.valid('param').id;
+    const jpeg = await findPhoto(pool, userId, mealId);
+    if (!jpeg) throw new ApiError('not_found', `meal ${mealId} has no photo`);
+    if (!estimator) throw new ApiError('estimator_unavailable', 'no estimator is configured');
+
+    await rateLimiter.consumeQuota(userId);
+    const dishes = await estimateMeal(estimator, jpeg, {
+      timeoutMs: settings.ESTIMATOR_TIMEOUT_MS,
+      requestSignal: context.req.raw.signal,
+    });
+    return context.json({ dishes }, 200);
+  });
   return router;
 }

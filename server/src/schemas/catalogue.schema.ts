@@ -1,6 +1,8 @@
 import { z } from '@hono/zod-openapi';
 
-export const SearchQuerySchema = z.object({ q: z.string().trim().min(2).max(100) });
+export const MAX_QUERY_LENGTH = 100;
+
+export const SearchQuerySchema = z.object({ q: z.string().trim().min(2).max(MAX_QUERY_LENGTH) });
 
 export const DrugSchema = z
   .object({
@@ -40,3 +42,4 @@ export const FoodSchema = z
 
 export type Drug = z.infer<typeof DrugSchema>;
 export type Food = z.infer<typeof FoodSchema>;
+export type FoodPortion = Food['portions'][number];

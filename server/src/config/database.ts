@@ -26,6 +26,9 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Detects a database host that disappears without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // Without a listener, a dropped connection is an uncaught exception. The pool emits the event
   // for idle clients; a checked-out client emits it itself.

@@ -21,7 +21,7 @@ const SettingsSchema = z
     API_REQUESTS_PER_MINUTE: LimitSchema.default(1200),
     SIGN_IN_REQUESTS_PER_HOUR: LimitSchema.default(100),
     SIGN_IN_CODES_PER_HOUR: LimitSchema.default(5),
-    SIGN_IN_CODES_PER_DAY: LimitSchema.default(15),
+    SIGN_IN_ATTEMPTS_PER_DAY: LimitSchema.default(30),
     ESTIMATOR_URL: HttpUrlSchema.optional(),
     ESTIMATOR_MODEL: z.string().optional(),
     ESTIMATOR_API_KEY: z.string().optional(),

@@ -11,7 +11,7 @@ import {
   type SignInForm,
 } from '../schemas/auth.schema.js';
 import { issueAuthorizationCode } from '../services/authorizationCode.service.js';
-import { createCodeSender, SignInError, verifyCode } from '../services/signIn.service.js';
+import { createSignInService, SignInError } from '../services/signIn.service.js';
 import { CodePage } from '../views/Code.page.js';
 import { EmailPage } from '../views/Email.page.js';
 import { InvalidRequestPage } from '../views/InvalidRequest.page.js';
@@ -74,7 +74,7 @@ function renderFailure(error: Error, context: Context<PageEnv>): Response | Prom
 
 /** The sign-in pages. Email addresses travel in form bodies, so proxies do not log them. */
 export function createAuthorizeRouter(dependencies: AppDependencies): Hono<PageEnv> {
-  const sendCode = createCodeSender(dependencies);
+  const signInService = createSignInService(dependencies);
   const limitRequests = limitSignInRequests(dependencies);
   const router = new Hono<PageEnv>().basePath('/auth/authorize');
 
@@ -98,19 +98,19 @@ export function createAuthorizeRouter(dependencies: AppDependencies): Hono<PageE
 
   router.post('/send', limitRequests, async (context) => {
     const email = parseEmail(context.var.form);
-    await sendCode(email);
+    await signInService.sendCode(email);
     return context.render(<CodePage query={context.var.query} email={email} />);
   });
 
   router.post('/resend', limitRequests, async (context) => {
     const email = parseEmail(context.var.form);
-    await sendCode(email);
+    await signInService.sendCode(email);
     return context.render(<CodePage query={context.var.query} email={email} isResent />);
   });
 
   router.post('/verify', limitRequests, async (context) => {
     const { form, request } = context.var;
-    const session = await verifyCode(dependencies.auth, parseEmail(form), parseCode(form));
+    const session = await signInService.verifyCode(parseEmail(form), parseCode(form));
     const authorizationCode = await issueAuthorizationCode(dependencies, session, request);
     return context.redirect(buildRedirectUrl(request, authorizationCode), 303);
   });

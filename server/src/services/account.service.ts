@@ -3,7 +3,6 @@ import { runTransaction } from '../config/database.js';
 import type { AppDependencies } from '../dependencies.js';
 import type { Account } from '../schemas/account.schema.js';
 import { hashRateLimitKey } from './rateLimit.service.js';
-import { getCodeIdentifier } from './signIn.service.js';
 
 /** Only `verification` and `rate_limits` lack a cascading foreign key to the user. */
 export async function deleteAccount(
@@ -15,7 +14,7 @@ export async function deleteAccount(
       `DELETE FROM verification
        WHERE identifier = $1
           OR value IN (SELECT token FROM session WHERE "userId" = $2)`,
-      [getCodeIdentifier(account.email), account.id],
+      [`sign-in-otp-${account.email}`, account.id],
     );
     await client.query(`DELETE FROM rate_limits WHERE split_part(key, ':', 2) IN ($1, $2)`, [
       account.id,

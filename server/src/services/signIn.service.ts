@@ -33,42 +33,14 @@ export interface Session {
   token: string;
 }
 
-/** Returns a function that mails a new code to `email`, replacing any earlier code. */
-export function createCodeSender({
-  auth,
-  mailer,
-  pool,
-  settings,
-}: AppDependencies): (email: string) => Promise<void> {
-  const limiters = [
-    { name: 'hourly-codes', maxCount: settings.SIGN_IN_CODES_PER_HOUR, windowSeconds: 3600 },
-    { name: 'daily-codes', maxCount: settings.SIGN_IN_CODES_PER_DAY, windowSeconds: 86_400 },
-  ].map((limit) => createRateLimiter(pool, limit));
-
-  return async (email) => {
-    const key = hashRateLimitKey(email, settings.AUTH_SECRET);
-    for (const limiter of limiters) await limiter.consumeQuota(key);
-    const code = await auth.api.createVerificationOTP({ body: { email, type: 'sign-in' } });
-    try {
-      await mailer.sendMail({ to: email, ...(await renderSignInMail(code)) });
-    } catch (error) {
-      // An SMTP outage must not lock the address out, nor leave uncounted codes to be guessed.
-      await pool.query('DELETE FROM verification WHERE identifier = $1', [
-        getCodeIdentifier(email),
-      ]);
-      for (const limiter of limiters) await limiter.refundQuota(key);
-      throw new SignInError('mail_failed', { cause: error });
-    }
-  };
-}
-
-/** Returns the `verification.identifier` under which better-auth stores the code of `email`. */
-export function getCodeIdentifier(email: string): string {
-  return `sign-in-otp-${email}`;
+interface SignInService {
+  /** Mails a new code, which replaces any earlier code of `email`. */
+  sendCode(email: string): Promise<void>;
+  verifyCode(email: string, code: string): Promise<Session>;
 }
 
 /** Consumes `code` and opens a session. The first sign-in of `email` creates its account. */
-export async function verifyCode(auth: Auth, email: string, code: string): Promise<Session> {
+export async function openSession(auth: Auth, email: string, code: string): Promise<Session> {
   try {
     const { headers, response } = await auth.api.signInEmailOTP({
       body: { email, otp: code },
@@ -79,4 +51,43 @@ export async function verifyCode(auth: Auth, email: string, code: string): Promi
     const errorCode = isAPIError(error) && ERROR_CODE_BY_AUTH_CODE[error.body?.code ?? ''];
     throw errorCode ? new SignInError(errorCode) : error;
   }
+}
+
+export function createSignInService({
+  auth,
+  mailer,
+  pool,
+  settings,
+}: AppDependencies): SignInService {
+  const codeLimiter = createRateLimiter(pool, {
+    name: 'sign-in-codes',
+    maxCount: settings.SIGN_IN_CODES_PER_HOUR,
+    windowSeconds: 3600,
+  });
+  // Bounds the guesses at one address across all its codes and all IP addresses.
+  const attemptLimiter = createRateLimiter(pool, {
+    name: 'sign-in-attempts',
+    maxCount: settings.SIGN_IN_ATTEMPTS_PER_DAY,
+    windowSeconds: 86_400,
+  });
+
+  return {
+    async sendCode(email) {
+      const key = hashRateLimitKey(email, settings.AUTH_SECRET);
+      await codeLimiter.consumeQuota(key);
+      const code = await auth.api.createVerificationOTP({ body: { email, type: 'sign-in' } });
+      try {
+        await mailer.sendMail({ to: email, ...(await renderSignInMail(code)) });
+      } catch (error) {
+        // Retries during an SMTP outage must not lock the address out.
+        await codeLimiter.refundQuota(key);
+        throw new SignInError('mail_failed', { cause: error });
+      }
+    },
+
+    async verifyCode(email, code) {
+      await attemptLimiter.consumeQuota(hashRateLimitKey(email, settings.AUTH_SECRET));
+      return openSession(auth, email, code);
+    },
+  };
 }

@@ -24,7 +24,13 @@ export const CodePage: FC<CodePageProps> = ({ query, email, code, error, isResen
         label="Code"
         error={error}
         notice={isResent ? 'We sent a new code. Use the newest email.' : undefined}
-        input={{ type: 'text', value: code, inputmode: 'numeric', autocomplete: 'one-time-code' }}
+        input={{
+          type: 'text',
+          value: code,
+          inputmode: 'numeric',
+          autocomplete: 'one-time-code',
+          placeholder: '––––––',
+        }}
       />
       <button>Sign in</button>
       <button class="secondary" formaction={`/auth/authorize/resend?${query}`}>

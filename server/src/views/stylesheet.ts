@@ -23,9 +23,12 @@ header {
 }
 svg { flex: none; }
 h1 { margin: 0 4px 8px; font-size: 1.875rem; line-height: 1.15; letter-spacing: -0.025em; }
-strong { color: var(--foreground); font-weight: 600; }
+strong { display: block; color: var(--foreground); font-weight: 600; }
 .introduction { margin: 0 4px 20px; color: var(--muted); }
-.hint { margin: 20px 12px 0; color: var(--muted); font-size: 1.0625rem; text-align: center; }
+.hint {
+  margin: 20px 12px 0; color: var(--muted); font-size: 1.0625rem;
+  text-align: center; text-wrap: balance;
+}
 
 form, .card { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; }
 .card { padding: 16px; border-radius: 24px; background: var(--surface); }

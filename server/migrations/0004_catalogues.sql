@@ -52,9 +52,10 @@ CREATE TABLE foods (
   search_words tsvector NOT NULL,
   name_words tsvector NOT NULL,
   leading_words tsvector NOT NULL,
+  alias_words tsvector NOT NULL,
   noun_words tsvector NOT NULL,
   specific_words tsvector NOT NULL,
-  is_generic boolean NOT NULL,
+  commonness real NOT NULL,
   sort_order integer NOT NULL
 );
 CREATE INDEX foods_search_words_idx ON foods USING gin (search_words) WITH (fastupdate = off);

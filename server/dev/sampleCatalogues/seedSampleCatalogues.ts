@@ -29,6 +29,6 @@ export async function seedSampleCatalogues({
     await seedCatalogue(pool, 'drugs', rows);
   }
   if (!settings.FOOD_CATALOGUE_SOURCE) {
-    await seedCatalogue(pool, 'foods', buildFoodRows(SAMPLE_FOODS));
+    await seedCatalogue(pool, 'foods', await buildFoodRows(SAMPLE_FOODS));
   }
 }

@@ -1,9 +1,10 @@
 import type { Pool } from 'pg';
 import { ApiError } from '../../errors.js';
 import type { CatalogueName } from './catalogue.js';
-import { isNumber, listInflections, splitWords, STOP_WORDS } from './searchWords.js';
+import { listInflections, splitWords, STOP_WORDS } from './searchWords.js';
+import { correctSpelling } from './spellingCorrection.js';
 
-/** Builds a `tsquery` that matches `word` in the singular or the plural. */
+/** Builds a `tsquery` that matches `word` and its inflections. */
 export function buildExactQuery(word: string): string {
   return `(${listInflections(word).join(' | ')})`;
 }
@@ -11,28 +12,6 @@ export function buildExactQuery(word: string): string {
 /** Builds a `tsquery` that also matches the words that begin with `word`. */
 export function buildPrefixQuery(word: string): string {
   return `(${word}:* | ${buildExactQuery(word)})`;
-}
-
-/** Kept low so that an unlisted name finds nothing instead of a different product. */
-function getMaxEditDistance(word: string): number {
-  return word.length <= 5 ? 1 : 2;
-}
-
-async function correctSpelling(
-  pool: Pool,
-  catalogue: CatalogueName,
-  word: string,
-): Promise<string> {
-  if (isNumber(word) || word.length < 4) return word;
-  const { rows } = await pool.query<{ word: string }>(
-    `SELECT word FROM catalogue_words
-     WHERE catalogue = $1 AND word % $2 AND levenshtein(word, left($2, 255)) <= $3
-       AND NOT EXISTS (SELECT FROM catalogue_words WHERE catalogue = $1 AND word LIKE $2 || '%')
-     ORDER BY levenshtein(word, left($2, 255)), similarity(word, $2) DESC, row_count DESC
-     LIMIT 1`,
-    [catalogue, word, getMaxEditDistance(word)],
-  );
-  return rows[0]?.word ?? word;
 }
 
 /** Passes the words of `query` to `findMatches`, then their corrections if nothing matched. */

@@ -22,11 +22,19 @@ export function splitWords(text: string): string[] {
   );
 }
 
+/** Lists each pair of neighbours as one word, the way people type "icecream" and "klorcon". */
+export function joinAdjacentWords(words: string[]): string[] {
+  return words
+    .slice(1)
+    .map((word, index) => `${words[index]}${word}`)
+    .filter((compound) => !/\d/.test(compound));
+}
+
 export function formatTsvector(words: string[]): string {
   return [...new Set(words)].join(' ');
 }
 
-/** Lists `word` with its possible English singulars and plurals. Non-words match no row. */
+/** Lists `word` with its possible singular, plural and past participle. Non-words match no row. */
 export function listInflections(word: string): string[] {
   if (isNumber(word) || word.length < 3) return [word];
   const inflections = [
@@ -37,6 +45,7 @@ export function listInflections(word: string): string[] {
     word.replace(/(?<=..[^s])s$/, ''),
     word.replace(/(o|s|x|ch|sh)es$/, '$1'),
     word.replace(/ies$/, 'y'),
+    word.replace(/e?$/, 'ed'),
   ];
   return [...new Set(inflections)];
 }

@@ -1,4 +1,4 @@
-type SortKey = string | number | boolean;
+export type SortKey = string | number | boolean;
 
 function compareKeys(leftKeys: SortKey[], rightKeys: SortKey[]): number {
   for (const [index, left] of leftKeys.entries()) {

@@ -7,7 +7,6 @@ import { createVisionEstimator } from './visionEstimator.js';
 /** Returns null when ESTIMATOR_URL is unset: photos go to no host by default. */
 export function createConfiguredEstimator(settings: Settings, pool: Pool): MealEstimator | null {
   const { ESTIMATOR_URL: url, ESTIMATOR_MODEL: model, ESTIMATOR_API_KEY: apiKey } = settings;
-  if (!url) return null;
-  if (!model) throw new Error('ESTIMATOR_MODEL is required when ESTIMATOR_URL is set');
+  if (!url || !model) return null;
   return createVisionEstimator(createModelClient({ url, model, apiKey }), pool);
 }

@@ -69,16 +69,14 @@ function parseOutput<Output>(content: string, request: ModelRequest<Output>): Ou
 }
 
 export function createModelClient({ url, model, apiKey }: ModelEndpoint): ModelClient {
-  // The package reads an OPENAI_* variable for each of these options that is left undefined.
+  const headers = new Headers({ accept: 'application/json', 'content-type': 'application/json' });
+  if (apiKey) headers.set('authorization', `Bearer ${apiKey}`);
   const client = new OpenAI({
     baseURL: url,
-    apiKey: apiKey ?? 'unused',
-    adminAPIKey: null,
-    organization: null,
-    project: null,
-    webhookSecret: null,
+    // The package requires a key and adds headers from OPENAI_* variables. Neither is sent.
+    apiKey: 'unused',
+    fetch: (input, init) => fetch(input, { ...init, headers }),
     logLevel: 'off',
-    defaultHeaders: { Authorization: apiKey ? `Bearer ${apiKey}` : null },
     maxRetries: 0,
   });
 

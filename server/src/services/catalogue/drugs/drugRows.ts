@@ -1,6 +1,8 @@
 import type { CatalogueRow } from '../catalogue.js';
-import { formatTsvector, splitWords } from '../searchWords.js';
-import { sortByKeys } from '../sortByKeys.js';
+import { countOccurrences } from '../countOccurrences.js';
+import { mapInBatches } from '../mapInBatches.js';
+import { formatTsvector, joinAdjacentWords, splitWords } from '../searchWords.js';
+import { sortByKeys, type SortKey } from '../sortByKeys.js';
 import { type DrugProduct, parseDrugProduct } from './drugProduct.js';
 import type { RxTermsRecord } from './rxTermsRecord.js';
 
@@ -29,6 +31,8 @@ const LABEL_ABBREVIATIONS = Object.entries({
   Ophthalmic: 'eye drops',
   hydrochloride: 'hcl',
   hydrochlorothiazide: 'hctz',
+  cholecalciferol: 'd3',
+  ergocalciferol: 'd2',
   UNT: 'iu',
 });
 
@@ -40,13 +44,14 @@ function listLabelTerms({ record, ingredients }: DrugProduct): string[] {
   return [...abbreviations.map(([, abbreviation]) => abbreviation), ...microgramStrengths];
 }
 
-function buildRow(product: DrugProduct, releaseMonth: string): Omit<DrugRow, 'sort_order'> {
+function buildRow(product: DrugProduct, releaseMonth: string, sortOrder: number): DrugRow {
   const { record, brandName, genericName, strength, form } = product;
   const names = [
     brandName ?? '',
     ...genericName.split(' / '),
     ...record.DISPLAY_NAME_SYNONYM.split(';'),
   ].map(splitWords);
+  const nameWords = [...names.flat(), ...joinAdjacentWords(splitWords(brandName ?? ''))];
   const details = [
     record.FULL_NAME,
     record.DISPLAY_NAME,
@@ -61,24 +66,31 @@ function buildRow(product: DrugProduct, releaseMonth: string): Omit<DrugRow, 'so
     strength,
     form,
     released_at: `${releaseMonth}-01T00:00:00Z`,
-    search_words: formatTsvector([...names.flat(), ...splitWords(details.join(' '))]),
-    name_words: formatTsvector(names.flat()),
+    search_words: formatTsvector([...nameWords, ...splitWords(details.join(' '))]),
+    name_words: formatTsvector(nameWords),
     leading_words: formatTsvector(names.flatMap((words) => words.slice(0, 1))),
+    sort_order: sortOrder,
   };
 }
 
-function getSortKeys(product: DrugProduct): (string | number | boolean)[] {
-  const { record, ingredients, brandName, genericName, form } = product;
+/** Single ingredients, then oral routes, then blood pressure medicines, then generics first. */
+function getGroupKeys({ record, ingredients, brandName, genericName }: DrugProduct): SortKey[] {
   return [
     ingredients.length > 1,
     record.ROUTE !== 'Oral Pill',
     !/Oral|Chewable|Sublingual/.test(record.ROUTE),
     !ANTIHYPERTENSIVE_STEM.test(genericName),
     brandName !== null,
-    !record.RXN_DOSE_FORM.endsWith('Tablet'),
+  ];
+}
+
+/** Plain tablets first; strengths ascend within one name and form. */
+function getProductKeys({ ingredients, brandName, genericName, form }: DrugProduct): SortKey[] {
+  return [
     genericName,
     brandName ?? '',
-    form.length,
+    !/^Oral (tablet|capsule)$/.test(form),
+    !form.includes('tablet'),
     form,
     ...ingredients.map(({ amount }) => amount),
   ];
@@ -86,16 +98,16 @@ function getSortKeys(product: DrugProduct): (string | number | boolean)[] {
 
 /** `releaseMonth` is YYYY-MM. */
 export async function buildDrugRows(
-  records: AsyncIterable<RxTermsRecord> | Iterable<RxTermsRecord>,
+  records: RxTermsRecord[],
   releaseMonth: string,
 ): Promise<DrugRow[]> {
-  const entries = [];
-  for await (const record of records) {
-    const product = parseDrugProduct(record);
-    entries.push({ row: buildRow(product, releaseMonth), sortKeys: getSortKeys(product) });
-  }
-  return sortByKeys(entries, ({ sortKeys }) => sortKeys).map(({ row }, index) => ({
-    ...row,
-    sort_order: index,
-  }));
+  const products = await mapInBatches(records, parseDrugProduct);
+  // RxTerms has no prescription figures, but common medicines come as more products.
+  const productCounts = countOccurrences(products.map(({ genericName }) => genericName));
+  const sortedProducts = sortByKeys(products, (product) => [
+    ...getGroupKeys(product),
+    -(productCounts.get(product.genericName) ?? 0),
+    ...getProductKeys(product),
+  ]);
+  return mapInBatches(sortedProducts, (product, index) => buildRow(product, releaseMonth, index));
 }

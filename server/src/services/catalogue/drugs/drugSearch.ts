@@ -5,6 +5,10 @@ import { isNumber } from '../searchWords.js';
 
 const MAX_RESULT_COUNT = 50;
 
+/** Salts that a label names and RxNorm can omit, as in "amlodipine besylate". */
+const OPTIONAL_SALTS =
+  /^(bes[iy]late|bisulfate|calcium|fumarate|hcl|hydrochloride|magnesium|maleate|mesylate|oxalate|potassium|sodium|sulfate)$/;
+
 async function findDrugs(pool: Pool, words: string[]): Promise<Drug[]> {
   const { rows } = await pool.query<Omit<Drug, 'updatedAt'> & { releasedAt: Date }>(
     `SELECT code, brand_name AS "brandName", generic_name AS "genericName", strength, form,
@@ -27,5 +31,10 @@ async function findDrugs(pool: Pool, words: string[]): Promise<Drug[]> {
 }
 
 export async function searchDrugs(pool: Pool, query: string): Promise<Drug[]> {
-  return searchCatalogue(pool, 'drugs', query, (words) => findDrugs(pool, words));
+  return searchCatalogue(pool, 'drugs', query, async (words) => {
+    const drugs = await findDrugs(pool, words);
+    const saltlessWords = words.filter((word, index) => index === 0 || !OPTIONAL_SALTS.test(word));
+    const canRetry = drugs.length === 0 && saltlessWords.length < words.length;
+    return canRetry ? findDrugs(pool, saltlessWords) : drugs;
+  });
 }

@@ -1,8 +1,9 @@
-import { readSheet } from 'read-excel-file/node';
 import { z } from 'zod';
 import type { CatalogueRelease } from '../catalogue.js';
 import { readSourceFile } from '../catalogueSource.js';
+import { mapInBatches } from '../mapInBatches.js';
 import { buildFoodRows, type SurveyFood } from './foodRows.js';
+import { readSheetInWorker } from './readSheetInWorker.js';
 
 const FNDDS_VERSION = '2021-2023';
 const CODE_COLUMN = 'Food code';
@@ -43,9 +44,9 @@ async function readWorkbook<Row>(
   if (!workbook) throw new Error(`FOOD_CATALOGUE_SOURCE has no "${fileName}"`);
 
   // Row 1 is a title. Header cells can contain line breaks.
-  const [, header = [], ...rows] = await readSheet(workbook);
+  const [, header = [], ...rows] = await readSheetInWorker(workbook);
   const columns = header.map((cell) => String(cell).replace(/\s+/g, ' '));
-  return rows.map((cells, rowIndex) => {
+  return mapInBatches(rows, (cells, rowIndex) => {
     const result = rowSchema.safeParse(
       Object.fromEntries(columns.map((column, index) => [column, cells[index]])),
     );
@@ -96,5 +97,5 @@ export async function readFnddsRelease(
     const portion = { description: row['Portion description'], grams: row['Portion weight (g)'] };
     foodsByCode.get(row[CODE_COLUMN])?.portions.push(portion);
   }
-  return { version: FNDDS_VERSION, rows: buildFoodRows([...foodsByCode.values()]) };
+  return { version: FNDDS_VERSION, rows: await buildFoodRows([...foodsByCode.values()]) };
 }

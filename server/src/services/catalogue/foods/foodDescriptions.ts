@@ -1,35 +1,19 @@
-import type { FoodPortion } from '../../../schemas/catalogue.schema.js';
+// FNDDS marks a generic variant with NS (not specified) or NFS (not further specified).
+// An NS clause ends at the next comma unless it is a list: "NS as to fresh, smoked or cured".
+const NOT_SPECIFIED_CLAUSE = /,? ?\bNS as to (?:(?:fresh|light)(?:, \w+)+,? or )?[^,]+/gi;
+const NOT_FURTHER_SPECIFIED = /,? ?(?:\bor )?(?:\(NFS\)|\bNFS\b)/gi;
 
-// FNDDS marks a generic variant with NFS (not further specified) or NS (not specified).
-const NOT_SPECIFIED_CLAUSE = /,? NS as to (?:\w+(?:, \w+)+,? or [^,]+|[^,]+)/gi;
-const NOT_FURTHER_SPECIFIED = /,? (?:or )?\(NFS\)|,? (?:or )?NFS\b/gi;
-const TYPICAL_PORTION = 'Quantity not specified';
-/** Measures meant for survey coders, not for a household. */
-const SURVEY_MEASURE = /^Guideline amount|(?:cubic|surface|linear) inch|yields/i;
-const DEFAULT_PORTION: FoodPortion = { description: '100 g', grams: 100 };
+export function hasSurveyJargon(description: string): boolean {
+  return /\bNF?S\b/.test(description);
+}
 
 export function removeSurveyJargon(description: string): string {
   return description.replace(NOT_SPECIFIED_CLAUSE, '').replace(NOT_FURTHER_SPECIFIED, '').trim();
 }
 
-/** Returns at least one portion, the typical one first. */
-export function listHouseholdPortions(surveyPortions: FoodPortion[]): FoodPortion[] {
-  const weighedPortions = surveyPortions.filter(({ grams }) => grams > 0);
-  const isTypical = ({ description }: FoodPortion): boolean =>
-    description.startsWith(TYPICAL_PORTION);
-  const portions = weighedPortions
-    .filter((portion) => !isTypical(portion) && !SURVEY_MEASURE.test(portion.description))
-    .map(({ description, grams }) => ({ description: removeSurveyJargon(description), grams }));
-
-  const typicalGrams = weighedPortions.find(isTypical)?.grams;
-  if (typicalGrams === undefined) return portions.length > 0 ? portions : [DEFAULT_PORTION];
-
-  const typicalPortion = portions.find(({ grams }) => grams === typicalGrams) ?? {
-    description: '1 typical serving',
-    grams: typicalGrams,
-  };
-  return [
-    typicalPortion,
-    ...portions.filter(({ description }) => description !== typicalPortion.description),
-  ];
+export function formatFoodName(description: string): string {
+  // Other cooked foods include cooking salt, so this is the difference that matters here.
+  return removeSurveyJargon(description.replace('cooked, as ingredient', 'cooked, unsalted'))
+    .replace(/\s+/g, ' ')
+    .replace(/,$/, '');
 }

@@ -1,8 +1,11 @@
 import type { Food, FoodPortion } from '../../../schemas/catalogue.schema.js';
 import type { CatalogueRow } from '../catalogue.js';
-import { formatTsvector, splitWords, STOP_WORDS } from '../searchWords.js';
+import { countOccurrences } from '../countOccurrences.js';
+import { mapInBatches } from '../mapInBatches.js';
 import { sortByKeys } from '../sortByKeys.js';
-import { listHouseholdPortions, removeSurveyJargon } from './foodDescriptions.js';
+import { formatFoodName, hasSurveyJargon } from './foodDescriptions.js';
+import { listHouseholdPortions } from './foodPortions.js';
+import { buildFoodWords, type FoodWords, listSpecificWords } from './foodWords.js';
 
 export type FoodNutrients = Omit<Food['nutrientsPer100g'], 'saltG'>;
 
@@ -15,7 +18,7 @@ export interface SurveyFood {
   portions: FoodPortion[];
 }
 
-interface FoodRow extends CatalogueRow {
+interface FoodRow extends CatalogueRow, FoodWords {
   name: string;
   sodium_mg: number;
   potassium_mg: number;
@@ -24,22 +27,33 @@ interface FoodRow extends CatalogueRow {
   fat_g: number;
   carb_g: number;
   portions: FoodPortion[];
-  name_words: string;
-  /** Words before the first comma of the name. */
-  leading_words: string;
-  /** The last word of each phrase: "salmon" is one in "Fish, salmon", not in "Salmon salad". */
-  noun_words: string;
-  /** Words that set the food apart from the plain one. */
-  specific_words: string;
-  is_generic: boolean;
+  /** A ranking bonus, in the unit of one specific word. */
+  commonness: number;
 }
 
-const PLAIN_WORDS = new Set([...STOP_WORDS, 'cooked', 'fresh', 'plain', 'raw', 'regular', 'whole']);
+const GENERIC_BONUS = 0.5;
+const GENERIC_ALIAS_BONUS = 0.4;
+const VARIANT_COUNT_WEIGHT = 0.4;
 
-function buildRow(food: SurveyFood): Omit<FoodRow, 'sort_order'> {
-  const name = removeSurveyJargon(food.description);
-  const phrases = name.split(',').map(splitWords);
-  const nameWords = phrases.flat();
+/** Lists the foods that `name` is a variant of: "potato", "potato french", "potato french fries". */
+function listFamilies(name: string): string[] {
+  const words = listSpecificWords(name);
+  return words.map((_, index) => words.slice(0, index + 1).join(' '));
+}
+
+function getGenericBonus({ description, aliases }: SurveyFood): number {
+  if (hasSurveyJargon(description)) return GENERIC_BONUS;
+  // "apple, NFS" as an alias of "Apple, raw" makes it the food that "apple" means.
+  return aliases.some(hasSurveyJargon) ? GENERIC_ALIAS_BONUS : 0;
+}
+
+function buildRow(
+  food: SurveyFood,
+  variantCounts: Map<string, number>,
+): Omit<FoodRow, 'sort_order'> {
+  const name = formatFoodName(food.description);
+  // FNDDS has no consumption figures, but it lists more variants of the foods eaten most.
+  const variantCount = variantCounts.get(listSpecificWords(name).join(' ')) ?? 1;
   return {
     code: food.code,
     name,
@@ -50,17 +64,23 @@ function buildRow(food: SurveyFood): Omit<FoodRow, 'sort_order'> {
     fat_g: food.nutrientsPer100g.fatG,
     carb_g: food.nutrientsPer100g.carbG,
     portions: listHouseholdPortions(food.portions),
-    search_words: formatTsvector([...nameWords, ...food.aliases.flatMap(splitWords)]),
-    name_words: formatTsvector(nameWords),
-    leading_words: formatTsvector(phrases[0] ?? []),
-    noun_words: formatTsvector(phrases.flatMap((words) => words.slice(-1))),
-    specific_words: formatTsvector(nameWords.filter((word) => !PLAIN_WORDS.has(word))),
-    is_generic: name !== food.description,
+    ...buildFoodWords(name, food.aliases),
+    commonness: getGenericBonus(food) + VARIANT_COUNT_WEIGHT * Math.log(variantCount),
   };
 }
 
-export function buildFoodRows(foods: SurveyFood[]): FoodRow[] {
-  return sortByKeys(foods.map(buildRow), (row) => [!row.is_generic, row.name.length, row.code]).map(
-    (row, index) => ({ ...row, sort_order: index }),
+/** Of foods that differ only in survey jargon, and so have one name, keeps the first. */
+export async function buildFoodRows(foods: SurveyFood[]): Promise<FoodRow[]> {
+  const foodsByName = new Map(
+    foods.toReversed().map((food) => [formatFoodName(food.description), food]),
   );
+  const families = await mapInBatches([...foodsByName.keys()], listFamilies);
+  const variantCounts = countOccurrences(families.flat());
+  const rows = await mapInBatches([...foodsByName.values()], (food) =>
+    buildRow(food, variantCounts),
+  );
+  return sortByKeys(rows, (row) => [row.name.length, row.code]).map((row, index) => ({
+    ...row,
+    sort_order: index,
+  }));
 }

@@ -38,11 +38,10 @@ function buildDish(seed: string, name: DishName): Dish {
   };
 }
 
-function generateMeal(day: DemoDay, slot: MealSlot, highSaltProbability: number): DemoMeal {
+function generateMeal(day: DemoDay, slot: MealSlot, isHighSalt: boolean): DemoMeal {
   const seed = `${day.date}/${slot}`;
   const { lowSalt, highSalt } = MENU[slot];
-  const menuItems = sampleBoolean(`${seed}/highSalt`, highSaltProbability) ? highSalt : lowSalt;
-  const menuItem = sampleItem(`${seed}/menuItem`, menuItems);
+  const menuItem = sampleItem(`${seed}/menuItem`, isHighSalt ? highSalt : lowSalt);
   const eatenAt = sampleTime(day, MEAL_TIMES[slot], 25);
   return {
     id: sampleUuid(seed),
@@ -59,11 +58,12 @@ function generateMeal(day: DemoDay, slot: MealSlot, highSaltProbability: number)
 
 /** Generates three or four meals. High-salt days become rarer as `day.progress` rises. */
 export function generateMeals(day: DemoDay): DemoMeal[] {
-  const isHighSaltDay = sampleBoolean(`${day.date}/highSalt`, 0.9 - 0.65 * day.progress);
+  const isHighSaltDay = sampleBoolean(`${day.date}/highSalt`, 1 - 0.82 * day.progress);
+  const lowSaltSlot = sampleItem(`${day.date}/lowSaltSlot`, ['breakfast', 'lunch', 'dinner']);
   const slots: MealSlot[] = sampleBoolean(`${day.date}/hasSnack`, 0.6)
     ? ['breakfast', 'lunch', 'snack', 'dinner']
     : ['breakfast', 'lunch', 'dinner'];
-  return slots.map((slot) => generateMeal(day, slot, isHighSaltDay ? 0.8 : 0.12));
+  return slots.map((slot) => generateMeal(day, slot, isHighSaltDay && slot !== lowSaltSlot));
 }
 
 export function sumSaltG(meals: DemoMeal[]): number {

@@ -30,7 +30,7 @@ export const DISHES = {
   'Falafel pita': ['1 pita', 220, 1.9, 560, 15, 17, 56],
   'Cucumber salad': ['1 small bowl', 120, 0.3, 180, 1, 4, 5],
   'Lentil soup': ['1 bowl', 300, 1.4, 620, 14, 4, 36],
-  'Ramen bowl': ['1 bowl', 520, 3.4, 460, 22, 17, 64],
+  'Ramen bowl': ['1 bowl', 520, 3.2, 460, 22, 17, 64],
   Dumplings: ['3 pieces', 75, 0.8, 130, 6, 6, 17],
   'Ham and cheese sandwich': ['1 sandwich', 170, 2.9, 340, 22, 16, 33],
   Cheeseburger: ['1 burger', 190, 2.4, 390, 27, 25, 36],
@@ -38,7 +38,7 @@ export const DISHES = {
   'Roast chicken': ['1 leg', 150, 1.2, 370, 36, 14, 0],
   'Roast potatoes': ['1 cup', 160, 0.6, 700, 4, 6, 32],
   'Steamed broccoli': ['1 cup', 150, 0.2, 440, 4, 1, 10],
-  'Garlic shrimp': ['8 shrimp', 120, 1.5, 260, 24, 8, 2],
+  'Garlic shrimp': ['8 shrimp', 120, 1.6, 260, 24, 8, 2],
   'Steamed rice': ['1 cup', 160, 0, 55, 4, 0, 45],
   'Vegetable stew': ['1 bowl', 350, 1.5, 890, 9, 7, 40],
   'Spaghetti with tomato sauce': ['1 plate', 320, 2.1, 610, 14, 8, 72],
@@ -70,7 +70,7 @@ export const MENU: Record<MealSlot, { lowSalt: MenuItem[]; highSalt: MenuItem[] 
     lowSalt: [
       {
         dishNames: ['Oatmeal with milk', 'Blueberries', 'Coffee'],
-        iconNames: ['bowl-with-spoon', 'blueberries', 'hot-beverage'],
+        iconNames: ['blueberries', 'glass-of-milk', 'hot-beverage'],
         hue: 35,
       },
       {
@@ -178,7 +178,7 @@ export const MENU: Record<MealSlot, { lowSalt: MenuItem[]; highSalt: MenuItem[] 
     lowSalt: [
       {
         dishNames: ['Banana', 'Plain yogurt', 'Strawberries'],
-        iconNames: ['banana', 'bowl-with-spoon', 'strawberry'],
+        iconNames: ['banana', 'glass-of-milk', 'strawberry'],
         hue: 265,
       },
       {

@@ -4,6 +4,7 @@ import { ApiError } from '../errors.js';
 import { limitBodySize } from '../middleware/bodySize.js';
 import { MealParamsSchema } from '../schemas/meal.schema.js';
 import { findPhoto, reencodePhoto, storePhoto } from '../services/photo.service.js';
+import { createRateLimiter } from '../services/rateLimit.service.js';
 import { deleteMeal } from '../services/sync/push.service.js';
 import {
   BEARER_SECURITY,
@@ -14,6 +15,7 @@ import {
 } from './router.js';
 
 const MAX_UPLOAD_BYTES = 8 * 1024 * 1024;
+const UPLOAD_LIMIT = { name: 'photo-uploads', maxCount: 200, windowSeconds: 24 * 60 * 60 };
 const PHOTO_MAX_AGE_SECONDS = 60 * 60;
 
 const JpegFileSchema = z.file().openapi({ type: 'string', format: 'binary' });
@@ -70,8 +72,10 @@ const deleteMealRoute = createRoute({
 
 export function createMealRouter({ pool }: AppDependencies): Router {
   const router = createRouter();
+  const uploadLimiter = createRateLimiter(pool, UPLOAD_LIMIT);
 
   router.openapi(uploadPhotoRoute, async (context) => {
+    await uploadLimiter.consumeQuota(context.var.account.id);
     const { photo } = context.req.valid('form');
     const jpeg = await reencodePhoto(Buffer.from(await photo.arrayBuffer()));
     await storePhoto(pool, context.var.account.id, context.req.valid('param').id, jpeg);

@@ -4,17 +4,22 @@ import { STYLESHEET } from './stylesheet.js';
 import { DARK_COLORS, LIGHT_COLORS } from './theme.js';
 
 const Logo: FC = () => (
-  <svg width="44" height="44" viewBox="0 0 44 44" aria-hidden="true">
-    <rect width="44" height="44" rx="12" fill={LIGHT_COLORS.accent} />
-    <path d="M12 25v9M22 28v6M32 31v3" stroke="#f5b544" stroke-width="6" stroke-linecap="round" />
+  <svg width="48" height="48" viewBox="0 0 1024 1024" aria-hidden="true">
+    <rect width="1024" height="1024" rx="260" fill={LIGHT_COLORS.accent} />
+    <g fill="#f5b544">
+      <rect x="212" y="500" width="120" height="300" rx="44" />
+      <rect x="372" y="570" width="120" height="230" rx="44" />
+      <rect x="532" y="630" width="120" height="170" rx="44" />
+      <rect x="692" y="684" width="120" height="116" rx="44" />
+    </g>
     <path
-      d="M9 13c4-4 7-3 10 1s7 4 13 6"
+      d="M240 340c50 0 62-96 124-96s74 150 140 150c44 0 50-36 88-36 66 0 70 140 160 140"
       fill="none"
       stroke="#fff"
-      stroke-width="2.5"
+      stroke-width="52"
       stroke-linecap="round"
     />
-    <circle cx="33" cy="20" r="3" fill="#fff" />
+    <circle cx="752" cy="498" r="58" fill="#fff" />
   </svg>
 );
 

@@ -7,7 +7,7 @@ export const LIGHT_COLORS = {
   muted: '#5f5f68',
   accent: '#0a62d0',
   onAccent: '#ffffff',
-  danger: '#b93c0b',
+  danger: '#bb1f2a',
   success: '#157a3c',
 };
 
@@ -21,7 +21,7 @@ export const DARK_COLORS: Colors = {
   muted: '#a5a5ae',
   accent: '#4da3ff',
   onAccent: '#06121f',
-  danger: '#ff8551',
+  danger: '#ff8585',
   success: '#4ade80',
 };
 

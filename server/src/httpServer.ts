@@ -6,7 +6,7 @@ import { getRequestListener } from '@hono/node-server';
 // Shorter than the 30 s after which process supervisors commonly send SIGKILL.
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Refuses new connections and waits for running requests, up to SHUTDOWN_TIMEOUT_MS. */
   closeServer: () => Promise<void>;

@@ -2,7 +2,10 @@ import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { createApp } from '../src/app.js';
 import { createAuth } from '../src/config/auth.js';
 import { createPool, isDatabaseUnavailable, runTransaction } from '../src/config/database.js';
+import { startHttpServer } from '../src/httpServer.js';
 import { startDatabaseProxy } from './support/databaseProxy.js';
+import { loadPage } from './support/htmlPage.js';
+import { buildAuthorizationUrl } from './support/signInServer.js';
 import { createTestServer } from './support/testServer.js';
 
 const server = await createTestServer();
@@ -19,7 +22,7 @@ async function createProxiedApp() {
     await pool.end();
     await proxy.stopProxy();
   });
-  return { proxy, pool, sendRequest };
+  return { app, proxy, pool, sendRequest };
 }
 
 it.each([
@@ -58,6 +61,18 @@ it('recovers from an outage during its first request', async () => {
   const responseAfterOutage = await sendRequest('/account');
 
   expect([responseDuringOutage.status, responseAfterOutage.status]).toEqual([503, 200]);
+});
+
+it('explains the outage on the sign-in page', async () => {
+  const { app, proxy } = await createProxiedApp();
+  const { port, closeServer } = await startHttpServer(app.fetch, { port: 0, host: '127.0.0.1' });
+  onTestFinished(closeServer);
+  const page = await loadPage(buildAuthorizationUrl(`http://127.0.0.1:${port}`));
+  await proxy.stopProxy();
+
+  const result = await page.pressButton('Send code', { email: 'patient@example.com' });
+
+  expect(result).toMatchObject({ status: 503, alert: expect.stringContaining('on our side') });
 });
 
 it('classifies a connection lost inside a transaction as an outage', async () => {

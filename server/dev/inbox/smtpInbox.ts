@@ -13,7 +13,7 @@ export interface InboxMessage {
   html: string;
 }
 
-export interface SmtpInbox {
+interface SmtpInbox {
   mailSettings: MailSettings;
   /** Newest first. */
   messages: InboxMessage[];

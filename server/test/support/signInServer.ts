@@ -7,8 +7,24 @@ import { createTestServer } from './testServer.js';
 
 const CLIENT = { client_id: 'saltline' };
 const REDIRECT_URI = 'saltline://sign-in';
+const STATE = oauth.generateRandomState();
+const CODE_VERIFIER = oauth.generateRandomCodeVerifier();
+const CODE_CHALLENGE = await oauth.calculatePKCECodeChallenge(CODE_VERIFIER);
 
-export function createRandomEmail() {
+export function buildAuthorizationUrl(serverUrl: string, parameters = {}) {
+  const query = new URLSearchParams({
+    ...CLIENT,
+    response_type: 'code',
+    redirect_uri: REDIRECT_URI,
+    code_challenge: CODE_CHALLENGE,
+    code_challenge_method: 'S256',
+    state: STATE,
+    ...parameters,
+  });
+  return `${serverUrl}/auth/authorize?${query}`;
+}
+
+function createRandomEmail() {
   return `${crypto.randomUUID()}@example.com`;
 }
 
@@ -22,20 +38,9 @@ export async function startSignInServer(environment: Record<string, string> = {}
   const httpServer = await startHttpServer(testServer.app.fetch, { port: 0, host: '127.0.0.1' });
   const url = `http://127.0.0.1:${httpServer.port}`;
   const metadata = { issuer: url, token_endpoint: `${url}/auth/token` };
-  const codeVerifier = oauth.generateRandomCodeVerifier();
-  const state = oauth.generateRandomState();
 
-  async function openEmailPage(parameters: Record<string, string> = {}, headers = {}) {
-    const query = new URLSearchParams({
-      ...CLIENT,
-      response_type: 'code',
-      redirect_uri: REDIRECT_URI,
-      code_challenge: await oauth.calculatePKCECodeChallenge(codeVerifier),
-      code_challenge_method: 'S256',
-      state,
-      ...parameters,
-    });
-    return loadPage(`${url}/auth/authorize?${query}`, { headers });
+  function openEmailPage(parameters = {}, headers = {}) {
+    return loadPage(buildAuthorizationUrl(url, parameters), { headers });
   }
 
   async function requestCode(email = createRandomEmail(), headers = {}) {
@@ -51,12 +56,12 @@ export async function startSignInServer(environment: Record<string, string> = {}
   async function authorizeUser(email = createRandomEmail()) {
     const codePage = await requestCode(email);
     const { location } = await codePage.pressButton('Sign in', { code: getLatestCode() });
-    return oauth.validateAuthResponse(metadata, CLIENT, new URL(location ?? ''), state);
+    return oauth.validateAuthResponse(metadata, CLIENT, new URL(location ?? ''), STATE);
   }
 
   async function requestToken(
     callbackParameters: URLSearchParams,
-    { verifier = codeVerifier, redirectUri = REDIRECT_URI } = {},
+    { verifier = CODE_VERIFIER, redirectUri = REDIRECT_URI } = {},
   ) {
     const response = await oauth.authorizationCodeGrantRequest(
       metadata,

@@ -13,10 +13,16 @@ const CATALOGUES = [
   { catalogue: 'foods', setting: 'FOOD_CATALOGUE_SOURCE', readRelease: readFnddsRelease },
 ] as const;
 
+/** `fetch` gives the reason for a network failure only as `cause`. */
+function describeFailure(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? `${error.message}: ${describeFailure(error.cause)}` : error.message;
+}
+
 /** Updates each catalogue that has a source. A failure is logged and changes nothing. */
 export async function updateCatalogues(
   { settings, pool, logger }: UpdateDependencies,
-  signal: AbortSignal = new AbortController().signal,
+  signal: AbortSignal,
 ): Promise<void> {
   for (const { catalogue, setting, readRelease } of CATALOGUES) {
     const source = settings[setting];
@@ -30,8 +36,8 @@ export async function updateCatalogues(
         logger.info({ catalogue, version, rowCount: rows.length }, 'catalogue loaded');
       }
     } catch (error) {
-      if (!signal.aborted)
-        logger.error({ catalogue, reason: String(error) }, 'catalogue update failed');
+      if (signal.aborted) return;
+      logger.error({ catalogue, reason: describeFailure(error) }, 'catalogue update failed');
     }
   }
 }

@@ -1,4 +1,5 @@
-const THOUSANDS_SEPARATOR = /(?<=(?<![\d.,])[1-9]\d{0,2}(?:,\d{3})*),(?=\d{3}(?!\d))/g;
+// Strengths in the thousands are round, so "1,250" is 1250 and carvedilol's "3,125" is 3.125.
+const GROUPED_NUMBER = /(?<![\d.,])[1-9]\d{0,2}(?:,\d{3})+(?<=0)(?!\d)/g;
 const NUMBER_OR_WORD = /\d+(?:[.,]\d+)?|(?<![\p{L}\d])[.,]\d+|\p{L}+/gu;
 
 export const STOP_WORDS = new Set(['and', 'in', 'of', 'on', 'or', 'the', 'with']);
@@ -16,7 +17,7 @@ export function splitWords(text: string): string[] {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}\p{Cf}'’\0]/gu, '')
-    .replace(THOUSANDS_SEPARATOR, '');
+    .replace(GROUPED_NUMBER, (number) => number.replaceAll(',', ''));
   return (plainText.match(NUMBER_OR_WORD) ?? []).map((word) =>
     isNumber(word) ? String(Number(word.replace(',', '.'))) : word,
   );

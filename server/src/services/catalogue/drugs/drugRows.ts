@@ -73,10 +73,10 @@ function buildRow(product: DrugProduct, releaseMonth: string, sortOrder: number)
   };
 }
 
-/** Single ingredients, then oral routes, then blood pressure medicines, then generics first. */
+/** Fewest ingredients first, then oral routes, blood pressure medicines and generics. */
 function getGroupKeys({ record, ingredients, brandName, genericName }: DrugProduct): SortKey[] {
   return [
-    ingredients.length > 1,
+    ingredients.length,
     record.ROUTE !== 'Oral Pill',
     !/Oral|Chewable|Sublingual/.test(record.ROUTE),
     !ANTIHYPERTENSIVE_STEM.test(genericName),

@@ -5,10 +5,20 @@ import { type Entry, fromBufferPromise, type ZipFile } from 'yauzl';
 import { z } from 'zod';
 import { type RxTermsRecord, RxTermsRecordSchema } from './rxTermsRecord.js';
 
+const REQUIRED_COLUMNS = [...Object.keys(RxTermsRecordSchema.shape), 'SUPPRESS_FOR', 'IS_RETIRED'];
+
+function checkHeader(columns: string[]): string[] {
+  const missingColumns = REQUIRED_COLUMNS.filter((column) => !columns.includes(column));
+  if (missingColumns.length > 0) {
+    throw new Error(`line 1 must be a "|"-separated header with ${missingColumns.join(', ')}`);
+  }
+  return columns;
+}
+
 const TEXT_FORMAT: Options = {
   delimiter: '|',
   quote: false,
-  columns: true,
+  columns: checkHeader,
   bom: true,
   trim: true,
   skipEmptyLines: true,

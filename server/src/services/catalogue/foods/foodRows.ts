@@ -31,6 +31,10 @@ interface FoodRow extends CatalogueRow, FoodWords {
   commonness: number;
 }
 
+/** FNDDS codes of fruits begin with 6, those of vegetables with 7. */
+const PRODUCE_CODE = /^[67]/;
+
+const RAW_PRODUCE_BONUS = 0.6;
 const GENERIC_BONUS = 0.5;
 const GENERIC_ALIAS_BONUS = 0.4;
 const VARIANT_COUNT_WEIGHT = 0.4;
@@ -41,7 +45,8 @@ function listFamilies(name: string): string[] {
   return words.map((_, index) => words.slice(0, index + 1).join(' '));
 }
 
-function getGenericBonus({ description, aliases }: SurveyFood): number {
+function getPlainFoodBonus({ code, description, aliases }: SurveyFood): number {
+  if (PRODUCE_CODE.test(code) && description.endsWith(', raw')) return RAW_PRODUCE_BONUS;
   if (hasSurveyJargon(description)) return GENERIC_BONUS;
   // "apple, NFS" as an alias of "Apple, raw" makes it the food that "apple" means.
   return aliases.some(hasSurveyJargon) ? GENERIC_ALIAS_BONUS : 0;
@@ -65,7 +70,7 @@ function buildRow(
     carb_g: food.nutrientsPer100g.carbG,
     portions: listHouseholdPortions(food.portions),
     ...buildFoodWords(name, food.aliases),
-    commonness: getGenericBonus(food) + VARIANT_COUNT_WEIGHT * Math.log(variantCount),
+    commonness: getPlainFoodBonus(food) + VARIANT_COUNT_WEIGHT * Math.log(variantCount),
   };
 }
 

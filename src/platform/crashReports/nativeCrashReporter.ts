@@ -1,0 +1,3 @@
+import type { CrashReporter } from './crashReporter';
+
+export const nativeCrashReporter: CrashReporter = { recordError: () => undefined };

@@ -1,0 +1,3 @@
+import type { HealthSource } from './healthSource';
+
+export const nativeHealthSource: HealthSource = {};

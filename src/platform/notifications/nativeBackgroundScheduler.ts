@@ -1,0 +1,3 @@
+import type { BackgroundScheduler } from './backgroundScheduler';
+
+export const nativeBackgroundScheduler: BackgroundScheduler = {};

@@ -1,0 +1,3 @@
+import type { PhotoStore } from './photoStore';
+
+export const nativePhotoStore: PhotoStore = {};

@@ -1,0 +1,3 @@
+import type { ReportExporter } from './reportExporter';
+
+export const nativeReportExporter: ReportExporter = {};

@@ -1,0 +1,5 @@
+import { expireSession } from './session.service';
+
+export async function signOut(): Promise<void> {
+  expireSession();
+}

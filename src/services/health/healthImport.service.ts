@@ -1,0 +1,3 @@
+export function startHealthImport(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,3 @@
+export function startMealQueue(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,5 @@
+export function startReminders(): () => void {
+  return () => undefined;
+}
+
+export async function cancelAllReminders(): Promise<void> {}

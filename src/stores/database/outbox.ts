@@ -1,0 +1,47 @@
+import type { Change, Rejection } from '@/api/generated/types.gen';
+import type { RecordKey } from '@/domain/records';
+import { readJson, writeJson, type KeyValueStorage } from '@/platform/keyValueStorage';
+import { serializeRecordKey } from './changes';
+
+export interface OutboxEntry {
+  change: Change;
+  /** Set when the server answered 422. The entry then waits for the user to fix or discard it. */
+  rejection: Omit<Rejection, 'index'> | null;
+}
+
+/** The latest unacknowledged change of each record. */
+export class Outbox {
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  listEntries(): OutboxEntry[] {
+    return this.storage
+      .getAllKeys()
+      .flatMap((key) => readJson<OutboxEntry | null>(this.storage, key, null) ?? []);
+  }
+
+  findEntry(key: RecordKey): OutboxEntry | null {
+    return readJson<OutboxEntry | null>(this.storage, serializeRecordKey(key), null);
+  }
+
+  enqueueChange(change: Change): void {
+    writeJson(this.storage, serializeRecordKey(change), { change, rejection: null });
+  }
+
+  /** Removes the entry for `change`, unless the record was edited again after it. */
+  acknowledgeChange(change: Change): void {
+    const entry = this.findEntry(change);
+    if (entry && entry.change.updatedAt <= change.updatedAt) {
+      this.storage.remove(serializeRecordKey(change));
+    }
+  }
+
+  /** Flags the entry for `change`, unless the record was edited again after it. */
+  rejectChange(change: Change, { field, message, stored }: Rejection): void {
+    if (this.findEntry(change)?.change.updatedAt === change.updatedAt) {
+      writeJson(this.storage, serializeRecordKey(change), {
+        change,
+        rejection: { field, message, stored },
+      });
+    }
+  }
+}

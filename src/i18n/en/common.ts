@@ -1,0 +1,47 @@
+export const common = {
+  appName: 'Saltline',
+  disclaimer:
+    'Saltline gives health information and helps you keep records. It does not diagnose or treat. Talk to your doctor about treatment and medicines.',
+  tabs: { Today: 'Today', Medications: 'Medications', Graphs: 'Graphs', Report: 'Report' },
+  settings: 'Settings',
+
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  save: 'Save',
+  undo: 'Undo',
+  tryAgain: 'Try again',
+  openSettings: 'Open settings',
+  clearSearch: 'Clear search',
+
+  today: 'Today',
+  yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
+  dateAndTime: '{{date}}, {{time}}',
+  dateRange: '{{start}} – {{end}}',
+  labelAndValue: '{{label}}: {{value}}',
+  estimate: 'Estimate',
+  lessThan: '<{{value}}',
+  quantity: '{{value}}\u00a0{{unit}}',
+  units: { g: 'g', mg: 'mg', kg: 'kg', cm: 'cm', kcal: 'kcal', mmHg: 'mmHg' },
+
+  saveFailed: 'Could not save. Check that your phone has free space, then try again.',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  validation: {
+    numberRequired: 'Enter a number',
+    malformedNumber: 'Enter a number, such as {{example}}',
+    wholeNumber: 'Enter a whole number',
+    range: '{{label}} must be between {{min}} and {{max}}',
+    tooLong: 'Use at most {{maxLength}} characters',
+    systolicOrder: 'Systolic must exceed diastolic',
+  },
+} as const;

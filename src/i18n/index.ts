@@ -1,0 +1,23 @@
+// Hermes lacks Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+    strictKeyChecks: true;
+  }
+}
+
+/** For code outside components. Components call `useTranslation`. */
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React Native renders text as text; code that builds HTML escapes it there.
+  interpolation: { escapeValue: false },
+});

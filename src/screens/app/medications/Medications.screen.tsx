@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabLayout } from '@/layouts/Tab.layout';
+
+export function MedicationsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <TabLayout title={t('common.tabs.Medications')}>{null}</TabLayout>;
+}

@@ -1,0 +1,3 @@
+import { SettingsScreen } from './Settings.screen';
+
+export const settingsRoutes = { Settings: SettingsScreen };

@@ -1,0 +1,8 @@
+import path from 'node:path';
+import { getConfig, type ExpoConfig } from 'expo/config';
+
+const { exp: productionConfig } = getConfig(path.dirname(__dirname), { skipPlugins: true });
+
+const config: ExpoConfig = { ...productionConfig, platforms: ['ios', 'android', 'web'] };
+
+export default config;

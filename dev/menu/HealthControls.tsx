@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function HealthControls(): ReactElement | null {
+  return null;
+}

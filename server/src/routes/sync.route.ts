@@ -51,7 +51,6 @@ const pullRoute = createRoute({
   summary: 'Read one page of changes after a cursor',
   tags: ['Sync'],
   security: BEARER_SECURITY,
-  middleware: compress(),
   request: { query: PullQuerySchema },
   responses: {
     200: describeJson(PullPageSchema, 'Changes in revision order.'),
@@ -76,6 +75,7 @@ export function createSyncRouter({ pool }: AppDependencies): Router {
     return context.json({ ...error.toResponseBody(context.var.requestId), ...result }, 422);
   });
 
+  router.get(pullRoute.path, compress());
   router.openapi(pullRoute, async (context) => {
     const { since } = context.req.valid('query');
     const page = await pullChanges(pool, context.var.account.id, since);

@@ -7,3 +7,8 @@ export function subscribeToForeground(listener: () => void): () => void {
   });
   return () => subscription.remove();
 }
+
+/** True in a headless launch too. */
+export function isInBackground(): boolean {
+  return AppState.currentState === 'background';
+}

@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { findNearestRecordedIndex, listRecordedIndexes, type Chart } from '@/domain/chart';
+import type { LocalDate } from '@/domain/localDate';
+import { playSelectionHaptic } from '@/platform/haptics';
+import { getDateX } from '@/services/graphs/chartGeometry';
+import type { ChartLayout } from '@/services/graphs/chartLayout';
+import { describeDay, formatChartDate } from '@/services/graphs/chartText';
+import { Text } from '../Text';
+
+/** A drag that first moves this far sideways moves the cursor; up or down, it scrolls the screen. */
+const DRAG_THRESHOLD = 8;
+
+interface ChartCursorProps {
+  chart: Chart;
+  layout: ChartLayout;
+}
+
+function Tooltip({ chart, layout, index }: ChartCursorProps & { index: number }): ReactElement {
+  const { area, width, height } = layout;
+  const x = getDateX(area, index);
+  return (
+    <>
+      <View
+        className="absolute w-0.5 bg-foreground opacity-50"
+        style={{ left: x - 1, top: area.top, height: area.bottom - area.top }}
+      />
+      {/* The spacers keep the tooltip over the cursor and inside the chart, whatever its width. */}
+      <View className="absolute -inset-x-2 flex-row" style={{ bottom: height - area.top }}>
+        <View style={{ flex: x }} />
+        <View testID="chart-tooltip" className="shrink rounded-xl bg-foreground px-3 py-1.5">
+          <Text variant="secondary" className="text-background">
+            {formatChartDate(chart, index, 'weekdayMonthDay')}
+          </Text>
+          {describeDay(chart, index).map((description) => (
+            <Text key={description} className="font-semibold text-background">
+              {description}
+            </Text>
+          ))}
+        </View>
+        <View style={{ flex: width - x }} />
+      </View>
+    </>
+  );
+}
+
+/** Covers a chart, and shows the values of the recorded date nearest to a tap or a sideways drag. */
+export function ChartCursor({ chart, layout }: ChartCursorProps): ReactElement {
+  const [selectedDate, setSelectedDate] = useState<LocalDate>();
+  const selectedIndex = listRecordedIndexes(chart).find(
+    (index) => chart.dates[index] === selectedDate,
+  );
+
+  function findDate(x: number): LocalDate | undefined {
+    const position = (x - getDateX(layout.area, 0)) / layout.area.dayWidth;
+    const index = findNearestRecordedIndex(chart, position);
+    return index === null ? undefined : chart.dates[index];
+  }
+
+  function selectDate(date: LocalDate | undefined): void {
+    if (date !== selectedDate) playSelectionHaptic();
+    setSelectedDate(date);
+  }
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onUpdate(({ x }) => selectDate(findDate(x)));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(DRAG_THRESHOLD)
+    .onStart(({ x }) => selectDate(findDate(x) === selectedDate ? undefined : findDate(x)));
+  // A slow tap counts as a long press.
+  const longPress = Gesture.LongPress()
+    .runOnJS(true)
+    .onStart(({ x }) => selectDate(findDate(x)));
+
+  return (
+    <GestureDetector
+      gesture={Gesture.Simultaneous(drag, Gesture.Race(tap, longPress))}
+      touchAction="pan-y"
+    >
+      <View collapsable={false} className="absolute inset-0">
+        {selectedIndex !== undefined && (
+          <Tooltip chart={chart} layout={layout} index={selectedIndex} />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}

@@ -36,6 +36,8 @@ export function TabLayout({ title, scrollRef, children }: TabLayoutProps): React
       </View>
       <ScrollView
         ref={scrollRef ?? defaultScrollRef}
+        // Sheets are React children of this view, which would otherwise take their first tap.
+        keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow gap-3 px-4 pt-10 pb-10"
         refreshControl={
           <RefreshControl

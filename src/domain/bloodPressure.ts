@@ -1,14 +1,21 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { groupBy } from 'es-toolkit/array';
 import { meanBy } from 'es-toolkit/math';
+import { zBpReadingData } from '@/api/generated/zod.gen';
 import { selectCountedReadings } from './countedReadings';
+import { getNumberRange, type NumberRange } from './limits';
 import { shiftDate, type LocalDate } from './localDate';
-import { getRecordedDateTime } from './localTime';
+import type { LocalDateTime } from './localTime';
+import { getMeasurementDateTime, type MeasurementTime } from './measurementTime';
 import type { BpReading } from './records';
 import { computeMean } from './statistics';
 
 const MORNING_START = '04:00';
 const MORNING_END = '11:00';
 const EVENING_START = '17:00';
+const VERY_HIGH_SYSTOLIC = 180;
+const VERY_HIGH_DIASTOLIC = 120;
+const CURRENT_READING_MAX_AGE_MS = millisecondsInHour;
 
 export type DayPeriod = 'morning' | 'daytime' | 'evening';
 
@@ -28,12 +35,53 @@ export interface PeriodAverages {
   evening: PeriodAverage | null;
 }
 
+export interface DatedPeriod {
+  date: LocalDate;
+  period: DayPeriod;
+}
+
+export type PressureField = keyof PressureValues;
+
+/** In the order in which a monitor shows them. */
+export const PRESSURE_FIELDS: readonly PressureField[] = ['systolic', 'diastolic', 'pulse'];
+
+export const PRESSURE_RANGES: Record<PressureField, NumberRange> = {
+  systolic: getNumberRange(zBpReadingData.shape.systolic),
+  diastolic: getNumberRange(zBpReadingData.shape.diastolic),
+  pulse: getNumberRange(zBpReadingData.shape.pulse.unwrap()),
+};
+
+export function isValidFieldValue(field: PressureField, value: number | null): boolean {
+  return zBpReadingData.shape[field].safeParse(value).success;
+}
+
+export function isValidPressure(values: PressureValues): boolean {
+  return (
+    values.systolic > values.diastolic &&
+    PRESSURE_FIELDS.every((field) => isValidFieldValue(field, values[field]))
+  );
+}
+
+/** The message says what to do now, so it applies only to a current reading. A null `time` is now. */
+export function needsVeryHighMessage(
+  { systolic, diastolic }: PressureValues,
+  time: MeasurementTime | null,
+  now: Date,
+): boolean {
+  const ageMs = time ? now.getTime() - Date.parse(time.measuredAt) : 0;
+  const isVeryHigh = systolic >= VERY_HIGH_SYSTOLIC || diastolic >= VERY_HIGH_DIASTOLIC;
+  return isVeryHigh && ageMs <= CURRENT_READING_MAX_AGE_MS;
+}
+
 /** An evening lasts until 03:59 and counts to the date on which it began. */
-export function getReadingPeriod(reading: BpReading): { date: LocalDate; period: DayPeriod } {
-  const { date, time } = getRecordedDateTime(reading.measuredAt, reading.utcOffsetMinutes);
+export function getPeriodAt({ date, time }: LocalDateTime): DatedPeriod {
   if (time < MORNING_START) return { date: shiftDate(date, -1), period: 'evening' };
   if (time <= MORNING_END) return { date, period: 'morning' };
   return { date, period: time < EVENING_START ? 'daytime' : 'evening' };
+}
+
+export function getReadingPeriod(reading: BpReading): DatedPeriod {
+  return getPeriodAt(getMeasurementDateTime(reading));
 }
 
 /** Returns unrounded means. `values` must not be empty. */

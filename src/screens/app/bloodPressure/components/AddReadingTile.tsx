@@ -1,10 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionTile } from '@/components/ActionTile';
 import type { LocalDate } from '@/domain/localDate';
 
-export function AddReadingTile(_props: { date: LocalDate }): ReactElement {
+export function AddReadingTile({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation();
-  return <ActionTile icon={HeartPulse} label={t('today.addReading')} onPress={() => undefined} />;
+  const navigation = useNavigation();
+  return (
+    <ActionTile
+      icon={HeartPulse}
+      label={t('today.addReading')}
+      onPress={() => navigation.navigate('Reading', { date })}
+    />
+  );
 }

@@ -1,10 +1,17 @@
 import Weight from 'lucide-react-native/icons/weight';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionTile } from '@/components/ActionTile';
 import type { LocalDate } from '@/domain/localDate';
+import { WeightSheet } from '../Weight.sheet';
 
-export function AddWeightTile(_props: { date: LocalDate }): ReactElement {
+export function AddWeightTile({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation();
-  return <ActionTile icon={Weight} label={t('today.addWeight')} onPress={() => undefined} />;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ActionTile icon={Weight} label={t('today.addWeight')} onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && <WeightSheet subject={{ date }} onClosed={() => setIsSheetOpen(false)} />}
+    </>
+  );
 }

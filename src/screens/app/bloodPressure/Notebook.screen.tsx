@@ -1,0 +1,113 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { clamp, range } from 'es-toolkit/math';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { DateTimeTrigger } from '@/components/pickers/DateTimeTrigger';
+import { parseLocalDate, toLocalDate, type DateRange, type LocalDate } from '@/domain/localDate';
+import { getWeekEnd, getWeekIndex, getWeekRange } from '@/domain/notebook';
+import { firstWeekdayIndex } from '@/i18n/locale';
+import { ListLayout } from '@/layouts/List.layout';
+import { StackLayout } from '@/layouts/Stack.layout';
+import { findNotebookRange } from '@/services/reading.service';
+import { useToday } from '@/stores/clock.store';
+import { useRecords } from '@/stores/record.store';
+import { AddReadingButton } from './components/AddReadingButton';
+import { NotebookWeek } from './components/NotebookWeek';
+
+function EmptyNotebook({ today }: { today: LocalDate }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <StackLayout
+      title={t('bloodPressure.notebook.title')}
+      footer={<AddReadingButton target={{ date: today }} />}
+    >
+      <EmptyState
+        icon={NotebookText}
+        title={t('bloodPressure.noReadings')}
+        message={t('bloodPressure.notebook.emptyMessage')}
+        className="grow"
+      >
+        <Button
+          variant="secondary"
+          size="md"
+          label={t('bloodPressure.guide.title')}
+          onPress={() => navigation.navigate('MeasuringGuide')}
+        />
+      </EmptyState>
+    </StackLayout>
+  );
+}
+
+interface WeekListProps {
+  notebookRange: DateRange;
+  initialDate: LocalDate;
+  today: LocalDate;
+}
+
+/** The list holds only week indexes. Each week reads its own readings when it comes on screen. */
+function WeekList({ notebookRange, initialDate, today }: WeekListProps): ReactElement {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<number>>(null);
+  const lastWeekEnd = getWeekEnd(notebookRange.end, firstWeekdayIndex);
+  const maxWeekIndex = getWeekIndex(notebookRange.start, lastWeekEnd);
+
+  function findNearestWeekIndex(date: LocalDate): number {
+    return clamp(getWeekIndex(date, lastWeekEnd), 0, maxWeekIndex);
+  }
+
+  function scrollToDate(date: Date): void {
+    void listRef.current?.scrollToIndex({ index: findNearestWeekIndex(toLocalDate(date)) });
+  }
+
+  return (
+    <ListLayout
+      title={t('bloodPressure.notebook.title')}
+      headerAction={
+        <DateTimeTrigger
+          mode="date"
+          title={t('bloodPressure.notebook.goToDate')}
+          value={parseLocalDate(initialDate)}
+          maximumDate={parseLocalDate(notebookRange.end)}
+          onChange={scrollToDate}
+        >
+          {(openPicker) => (
+            <IconButton
+              icon={CalendarDays}
+              label={t('bloodPressure.notebook.goToDate')}
+              onPress={openPicker}
+            />
+          )}
+        </DateTimeTrigger>
+      }
+      footer={<AddReadingButton target={{ date: today }} />}
+    >
+      <FlashList
+        ref={listRef}
+        data={range(maxWeekIndex + 1)}
+        keyExtractor={String}
+        initialScrollIndex={findNearestWeekIndex(initialDate)}
+        renderItem={({ item: weekIndex }) => (
+          <NotebookWeek week={getWeekRange(weekIndex, lastWeekEnd)} lastDate={notebookRange.end} />
+        )}
+      />
+    </ListLayout>
+  );
+}
+
+type NotebookScreenProps = StaticScreenProps<{ date: LocalDate } | undefined>;
+
+export function NotebookScreen({ route: { params } }: NotebookScreenProps): ReactElement {
+  const today = useToday();
+  const notebookRange = findNotebookRange(useRecords('bpReading'), today);
+  if (!notebookRange) return <EmptyNotebook today={today} />;
+  return (
+    <WeekList notebookRange={notebookRange} initialDate={params?.date ?? today} today={today} />
+  );
+}

@@ -1,0 +1,37 @@
+import Activity from 'lucide-react-native/icons/activity';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Text } from '@/components/Text';
+import { getMeasurementDateTime } from '@/domain/measurementTime';
+import type { BpReading } from '@/domain/records';
+import { formatRelativeDateTime } from '@/i18n/formatDate';
+import { formatPressure } from '@/i18n/formatNumber';
+import { useToday } from '@/stores/clock.store';
+import { formatPulse } from '../formatReading';
+
+/** A reading as a card's large figure. */
+export function ReadingSummary({ reading }: { reading: BpReading }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <View className="gap-1">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <View className="max-w-full flex-row flex-wrap items-baseline gap-x-1">
+          <Text variant="figure">{formatPressure(reading)}</Text>
+          <Text className="text-muted">{t('common.units.mmHg')}</Text>
+        </View>
+        {reading.pulse !== null && <Text className="font-semibold">{formatPulse(reading)}</Text>}
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
+        <Text variant="secondary" className="shrink">
+          {formatRelativeDateTime(getMeasurementDateTime(reading), today)}
+        </Text>
+        {reading.irregularPulse && (
+          <Badge icon={Activity} label={t('bloodPressure.irregularPulse')} />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,3 +1,2 @@
-import type { HealthSource } from './healthSource';
-
-export const nativeHealthSource: HealthSource = {};
+// Metro resolves nativeHealthSource.ios.ts on iOS, so each bundle holds only its own library.
+export { healthConnectSource as nativeHealthSource } from './healthConnect/healthConnectSource';

@@ -1,1 +1,3 @@
-export const healthRoutes = {};
+import { HealthScreen } from './Health.screen';
+
+export const healthRoutes = { Health: HealthScreen };

@@ -1,0 +1,1 @@
+export { healthKitSource as nativeHealthSource } from './healthKit/healthKitSource';

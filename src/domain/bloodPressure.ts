@@ -10,9 +10,9 @@ import { getMeasurementDateTime, type MeasurementTime } from './measurementTime'
 import type { BpReading } from './records';
 import { computeMean } from './statistics';
 
-const MORNING_START = '04:00';
-const MORNING_END = '11:00';
-const EVENING_START = '17:00';
+export const MORNING_START = '04:00';
+export const MORNING_END = '11:00';
+export const EVENING_START = '17:00';
 const VERY_HIGH_SYSTOLIC = 180;
 const VERY_HIGH_DIASTOLIC = 120;
 const CURRENT_READING_MAX_AGE_MS = millisecondsInHour;

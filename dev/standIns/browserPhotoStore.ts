@@ -14,11 +14,8 @@ export const browserPhotoStore: PhotoStore = {
     return response ? URL.createObjectURL(await response.blob()) : null;
   },
 
-  async createUploadBody(photoUri) {
-    const response = await fetch(photoUri);
-    const body = new FormData();
-    body.append('photo', await response.blob(), 'photo.jpg');
-    return body;
+  async createUploadPart(photoUri) {
+    return (await fetch(photoUri)).blob();
   },
 
   async listMealIds(accountId) {

@@ -2,6 +2,8 @@ import { round, sumBy } from 'es-toolkit/math';
 import type { Dish } from '@/api/generated/types.gen';
 import { computeSum } from './statistics';
 
+const SALT_G_PER_SODIUM_MG = 2.54 / 1000;
+
 export type Nutrients = Pick<
   Dish,
   'saltG' | 'potassiumMg' | 'energyKcal' | 'proteinG' | 'fatG' | 'carbG'
@@ -27,4 +29,12 @@ export function roundSalt(saltG: number): number {
 /** Compares the shown values, so that "6 g" is never over a target of 6 g. */
 export function isOverSaltTarget(saltG: number, targetG: number): boolean {
   return roundSalt(saltG) > roundSalt(targetG);
+}
+
+export function convertSodiumToSalt(sodiumMg: number): number {
+  return sodiumMg * SALT_G_PER_SODIUM_MG;
+}
+
+export function convertSaltToSodium(saltG: number): number {
+  return saltG / SALT_G_PER_SODIUM_MG;
 }

@@ -13,10 +13,8 @@ export class FakePhotoStore implements PhotoStore {
     return this.urisByAccount.get(accountId)?.get(mealId) ?? null;
   }
 
-  async createUploadBody(photoUri: string) {
-    const body = new FormData();
-    body.append('photo', photoUri);
-    return body;
+  async createUploadPart(photoUri: string) {
+    return new Blob([photoUri]);
   }
 
   async listMealIds(accountId: string) {

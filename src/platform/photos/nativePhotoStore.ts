@@ -5,13 +5,6 @@ import { shrinkPhoto } from './shrinkPhoto';
 
 const FILE_EXTENSION = '.jpg';
 
-declare global {
-  interface FormData {
-    /** React Native streams such a part from its file. */
-    append(name: string, file: { uri: string; name: string; type: string }): void;
-  }
-}
-
 /** Resolved on each use: an iOS update changes the absolute path. */
 function getAccountDirectory(accountId: string): Directory {
   return new Directory(Paths.document, 'mealPhotos', accountId);
@@ -39,10 +32,10 @@ export const nativePhotoStore: PhotoStore = {
     return Promise.resolve(file.exists ? file.uri : null);
   },
 
-  createUploadBody(photoUri) {
-    const body = new FormData();
-    body.append('photo', { uri: photoUri, name: 'photo.jpg', type: 'image/jpeg' });
-    return Promise.resolve(body);
+  createUploadPart(photoUri) {
+    // React Native's `FormData` takes this descriptor where the DOM's takes a `Blob`.
+    const part: object = { uri: photoUri, name: 'photo.jpg', type: 'image/jpeg' };
+    return Promise.resolve(part as Blob);
   },
 
   listMealIds(accountId) {

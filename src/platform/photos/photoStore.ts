@@ -9,8 +9,8 @@ export interface PhotoStore {
   storePhoto(key: PhotoKey, sourceUri: string): Promise<void>;
   /** The URI is valid until the app restarts. */
   findPhotoUri(key: PhotoKey): Promise<string | null>;
-  /** Returns a multipart body whose `photo` part is the JPEG at `photoUri`. */
-  createUploadBody(photoUri: string): Promise<FormData>;
+  /** Returns the JPEG at `photoUri` in the form that this platform's `FormData` accepts. */
+  createUploadPart(photoUri: string): Promise<Blob>;
   listMealIds(accountId: string): Promise<string[]>;
   deletePhoto(key: PhotoKey): Promise<void>;
   deleteAccountPhotos(accountId: string): Promise<void>;

@@ -1,10 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionTile } from '@/components/ActionTile';
 import type { LocalDate } from '@/domain/localDate';
 
-export function AddMealTile(_props: { date: LocalDate }): ReactElement {
+export function AddMealTile({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation();
-  return <ActionTile icon={Camera} label={t('today.addMeal')} onPress={() => undefined} />;
+  const navigation = useNavigation();
+  return (
+    <ActionTile
+      icon={Camera}
+      label={t('today.addMeal')}
+      onPress={() => navigation.navigate('AddMeal', { date })}
+    />
+  );
 }

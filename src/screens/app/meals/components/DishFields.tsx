@@ -1,0 +1,72 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Dish } from '@/api/generated/types.gen';
+import { Button } from '@/components/Button';
+import { FieldRow } from '@/components/form/FieldRow';
+import { NumberField, TextField } from '@/components/form/TextField';
+import { Text } from '@/components/Text';
+import { OPTIONAL_AMOUNT_UNITS, type OptionalAmount } from '../dishForm';
+import type { DishForm } from '../hooks/useDishForm';
+import { SaltField } from './SaltField';
+
+function AmountField({ form, name }: { form: DishForm; name: OptionalAmount }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <NumberField
+      control={form.control}
+      name={name}
+      label={t(`meals.nutrients.${name}`)}
+      unit={t(`common.units.${OPTIONAL_AMOUNT_UNITS[name]}`)}
+    />
+  );
+}
+
+interface DishFieldsProps {
+  form: DishForm;
+  /** Null for a new dish, which starts with only its required fields. */
+  dish: Dish | null;
+}
+
+export function DishFields({ form, dish }: DishFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(dish !== null);
+  const textProps = { control: form.control, returnKeyType: 'done' } as const;
+  return (
+    <>
+      <TextField {...textProps} name="name" label={t('meals.dish.name')} />
+      <SaltField form={form} />
+      {isExpanded ? (
+        <>
+          <FieldRow>
+            <TextField {...textProps} name="portion" label={t('meals.dish.portion')} />
+            <AmountField form={form} name="grams" />
+          </FieldRow>
+          {dish?.grams ? (
+            <Text variant="secondary" className="-mt-2">
+              {t('meals.dish.weightHint')}
+            </Text>
+          ) : null}
+          <FieldRow>
+            <AmountField form={form} name="potassiumMg" />
+            <AmountField form={form} name="energyKcal" />
+          </FieldRow>
+          <FieldRow>
+            <AmountField form={form} name="proteinG" />
+            <AmountField form={form} name="fatG" />
+          </FieldRow>
+          <AmountField form={form} name="carbG" />
+        </>
+      ) : (
+        <Button
+          variant="ghost"
+          size="md"
+          icon={ChevronDown}
+          label={t('meals.dish.moreValues')}
+          onPress={() => setIsExpanded(true)}
+          className="-my-2"
+        />
+      )}
+    </>
+  );
+}

@@ -30,6 +30,7 @@ export class InMemoryServer {
   readonly usersByEmail = new Map<string, User>();
   readonly usersByToken = new Map<string, User>();
   isReachable = true;
+  isDatabaseAvailable = true;
   drugs: Drug[] = [];
   foods: Food[] = [];
   estimateMeal = async (): Promise<Reply> => ({
@@ -57,6 +58,7 @@ export class InMemoryServer {
     const { pathname, searchParams } = new URL(config.url ?? '', config.baseURL || undefined);
     const route = `${config.method?.toUpperCase()} ${pathname}`;
     this.requests.push(route);
+    if (!this.isDatabaseAvailable) return buildErrorReply(503, 'service_unavailable');
     const token = String(config.headers.get('Authorization')).replace('Bearer ', '');
     const user = this.usersByToken.get(token);
     if (!user) return buildErrorReply(401, 'unauthorized');
@@ -70,7 +72,9 @@ export class InMemoryServer {
         return { status: 200, data: user.account };
       case 'DELETE /account':
         this.usersByEmail.delete(user.account.email);
-        this.usersByToken.delete(token);
+        for (const [userToken, owner] of this.usersByToken) {
+          if (owner === user) this.usersByToken.delete(userToken);
+        }
         return { status: 204 };
       case 'DELETE /account/session':
         this.usersByToken.delete(token);

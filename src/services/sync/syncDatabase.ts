@@ -1,14 +1,8 @@
 import { chunk } from 'es-toolkit/array';
-import type { Change } from '@/api/generated/types.gen';
 import type { LocalDatabase } from '@/stores/database/localDatabase';
 import type { SyncTransport } from './syncTransport';
 
 const PUSH_BATCH_SIZE = 200;
-
-function mergeServerChanges({ tables, outbox }: LocalDatabase, changes: Change[]): void {
-  tables.mergeChanges(changes);
-  for (const change of changes) outbox.acknowledgeChange(change);
-}
 
 async function pushOutbox(database: LocalDatabase, transport: SyncTransport): Promise<void> {
   const { outbox } = database;
@@ -18,8 +12,12 @@ async function pushOutbox(database: LocalDatabase, transport: SyncTransport): Pr
     .map(({ change }) => change);
 
   for (const batch of chunk(pendingChanges, PUSH_BATCH_SIZE)) {
-    const { rejected, superseded } = await transport.pushChanges(batch);
-    mergeServerChanges(database, superseded);
+    const { syncGeneration, rejected, superseded } = await transport.pushChanges(batch);
+    // The server can be restored from a backup between this push and the first pull.
+    if (database.readSyncPosition().syncGeneration === null) {
+      database.writeSyncPosition({ syncGeneration, cursor: 0 });
+    }
+    database.mergeServerChanges(superseded);
     batch.forEach((change, index) => {
       const rejection = rejected.find((item) => item.index === index);
       if (rejection) outbox.rejectChange(change, rejection);
@@ -50,7 +48,7 @@ export async function syncDatabase(
       requeueAllRecords(database, page.syncGeneration);
       return syncDatabase(database, transport, onProgress);
     }
-    mergeServerChanges(database, page.changes);
+    database.mergeServerChanges(page.changes);
     database.writeSyncPosition({ syncGeneration: page.syncGeneration, cursor: page.cursor });
     hasMore = page.hasMore;
     onProgress?.(hasMore ? page.cursor / page.latestCursor : 1);

@@ -18,14 +18,15 @@ export class LocalDatabase {
   readonly tables: RecordTables;
   readonly outbox: Outbox;
 
-  /** Replays the outbox, which completes any edit that the last process left half written. */
+  /** Replays the inbox and the outbox, which completes what the last process left half written. */
   constructor(
     private readonly openStorage: OpenStorage,
     onChange: (types: RecordType[]) => void,
   ) {
     this.tables = new RecordTables(openStorage, onChange);
     this.outbox = new Outbox(openStorage('outbox'));
-    this.tables.mergeChanges(this.outbox.listEntries().map(({ change }) => change));
+    this.applyInbox();
+    this.tables.writeChanges(this.outbox.listEntries().map(({ change }) => change));
   }
 
   saveRecords<Type extends RecordType>(
@@ -44,6 +45,32 @@ export class LocalDatabase {
     this.commitChanges(keys.map((key) => buildDeletion(key, this.getNextUpdatedAt(key, editedAt))));
   }
 
+  /** Queues a rejected change again as an edit made at `editedAt`. */
+  retryRejectedChange(key: RecordKey, editedAt: Date): void {
+    const entry = this.outbox.findEntry(key);
+    if (!entry?.rejection) return;
+    this.commitChanges([{ ...entry.change, updatedAt: this.getNextUpdatedAt(key, editedAt) }]);
+  }
+
+  /** Replaces a rejected change with the server's version, or removes a record that has none. */
+  discardRejectedChange(key: RecordKey): void {
+    const rejection = this.outbox.findEntry(key)?.rejection;
+    if (!rejection) return;
+    const storedChange = rejection.stored ?? buildDeletion(key, new Date(0).toISOString());
+    this.commitChanges([storedChange]);
+    this.outbox.acknowledgeChange(storedChange);
+  }
+
+  /**
+   * Stores each of `changes` unless the phone has a later version. The inbox is their redo log:
+   * without it, an interruption could pair a record's old data with its new `updatedAt`.
+   */
+  mergeServerChanges(changes: readonly Change[]): void {
+    if (changes.length === 0) return;
+    writeJson(this.openStorage('inbox'), 'changes', changes);
+    this.applyInbox();
+  }
+
   readSyncPosition(): SyncPosition {
     return readJson(this.openStorage('state'), 'syncPosition', INITIAL_SYNC_POSITION);
   }
@@ -58,10 +85,21 @@ export class LocalDatabase {
     this.tables.writeChanges(changes);
   }
 
+  private applyInbox(): void {
+    const inbox = this.openStorage('inbox');
+    const changes = readJson<Change[]>(inbox, 'changes', []);
+    if (changes.length === 0) return;
+    for (const change of changes) this.outbox.acknowledgeChange(change);
+    this.tables.mergeChanges(changes);
+    inbox.clearAll();
+  }
+
   /** An edit always outranks the version that it replaces, even when the clock is behind. */
   private getNextUpdatedAt(key: RecordKey, editedAt: Date): string {
-    const updatedAt = this.tables.getUpdatedAt(key);
-    const minTimestamp = updatedAt === null ? 0 : Date.parse(updatedAt) + 1;
+    // A rejected change does not count: its `updatedAt` can come from a clock that was years ahead.
+    const rejection = this.outbox.findEntry(key)?.rejection;
+    const updatedAt = rejection ? rejection.stored?.updatedAt : this.tables.getUpdatedAt(key);
+    const minTimestamp = updatedAt ? Date.parse(updatedAt) + 1 : 0;
     return new Date(Math.max(editedAt.getTime(), minTimestamp)).toISOString();
   }
 }

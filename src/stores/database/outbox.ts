@@ -6,7 +6,7 @@ import { serializeRecordKey } from './changes';
 export interface OutboxEntry {
   change: Change;
   /** Set when the server answered 422. The entry then waits for the user to fix or discard it. */
-  rejection: Omit<Rejection, 'index'> | null;
+  rejection: Pick<Rejection, 'field' | 'stored'> | null;
 }
 
 /** The latest unacknowledged change of each record. */
@@ -24,24 +24,28 @@ export class Outbox {
   }
 
   enqueueChange(change: Change): void {
-    writeJson(this.storage, serializeRecordKey(change), { change, rejection: null });
+    this.writeEntry({ change, rejection: null });
   }
 
-  /** Removes the entry for `change`, unless the record was edited again after it. */
+  /** Records that the server holds `change`. Only an entry for a later edit stays. */
   acknowledgeChange(change: Change): void {
     const entry = this.findEntry(change);
-    if (entry && entry.change.updatedAt <= change.updatedAt) {
+    if (!entry) return;
+    if (entry.change.updatedAt <= change.updatedAt) {
       this.storage.remove(serializeRecordKey(change));
+    } else if (entry.rejection) {
+      this.writeEntry({ ...entry, rejection: { ...entry.rejection, stored: change } });
     }
   }
 
   /** Flags the entry for `change`, unless the record was edited again after it. */
-  rejectChange(change: Change, { field, message, stored }: Rejection): void {
+  rejectChange(change: Change, { field, stored }: Rejection): void {
     if (this.findEntry(change)?.change.updatedAt === change.updatedAt) {
-      writeJson(this.storage, serializeRecordKey(change), {
-        change,
-        rejection: { field, message, stored },
-      });
+      this.writeEntry({ change, rejection: { field, stored } });
     }
+  }
+
+  private writeEntry(entry: OutboxEntry): void {
+    writeJson(this.storage, serializeRecordKey(entry.change), entry);
   }
 }

@@ -2,6 +2,7 @@ import { create, createStore, type StoreApi, type UseBoundStore } from 'zustand'
 import { readJson, writeJson, type KeyValueStorage } from '@/platform/keyValueStorage';
 
 type StorageScope = StoreApi<{ storage: KeyValueStorage | null }>;
+type StateUpdate<State> = Partial<State> | ((state: State) => Partial<State>);
 export type Store<State> = UseBoundStore<StoreApi<State>>;
 
 const deviceScope: StorageScope = createStore(() => ({ storage: null }));
@@ -17,13 +18,18 @@ function createPersistedStore<State extends object>(
     return { ...defaults, ...(storage && readJson<Partial<State>>(storage, key, {})) };
   }
 
-  const store = create<State>(loadState);
-  scope.subscribe(() => store.setState(loadState(), true));
-  store.subscribe((state) => {
-    const { storage } = scope.getState();
-    if (storage) writeJson(storage, key, state);
+  return create<State>((setState, getState, store) => {
+    scope.subscribe(() => setState(loadState(), true));
+    // Storage is written first, so a failed write throws and leaves the state as it was.
+    store.setState = (update: StateUpdate<State>, shouldReplace?: boolean) => {
+      const changes = typeof update === 'function' ? update(getState()) : update;
+      const state = { ...(shouldReplace ? defaults : getState()), ...changes };
+      const { storage } = scope.getState();
+      if (storage) writeJson(storage, key, state);
+      setState(state, true);
+    };
+    return loadState();
   });
-  return store;
 }
 
 /** Creates a store of JSON state that is kept on this phone for all accounts. */

@@ -22,5 +22,7 @@ export function openAccount(accountId: string): void {
   const openStorage = openAccountFiles(accountId);
   loadDatabase(openStorage);
   loadAccountStores(openStorage('state'));
-  stopFunctions = [startSync(), startReminders(), startMealQueue(), startHealthImport()];
+  for (const startService of [startSync, startReminders, startMealQueue, startHealthImport]) {
+    stopFunctions.push(startService());
+  }
 }

@@ -41,7 +41,7 @@ export async function completeSignIn(url: string): Promise<void> {
   try {
     const token = await exchangeCode(code, request.codeVerifier);
     const { data: account } = await getAccount({ auth: token });
-    startSession(account, token);
+    await startSession(account, token);
     useSignInStore.setState({ status: 'idle' });
   } catch {
     useSignInStore.setState({ status: 'failed' });

@@ -1,3 +1,13 @@
+import { DataSourcesScreen } from './DataSources.screen';
+import { DeleteAccountScreen } from './DeleteAccount.screen';
+import { PrivacyScreen } from './Privacy.screen';
 import { SettingsScreen } from './Settings.screen';
+import { SyncScreen } from './Sync.screen';
 
-export const settingsRoutes = { Settings: SettingsScreen };
+export const settingsRoutes = {
+  Settings: SettingsScreen,
+  Sync: SyncScreen,
+  Privacy: PrivacyScreen,
+  DataSources: DataSourcesScreen,
+  DeleteAccount: DeleteAccountScreen,
+};

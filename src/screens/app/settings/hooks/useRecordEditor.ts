@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Change } from '@/api/generated/types.gen';
+
+/** Returns the function that opens the record for editing, or null if the user cannot edit it. */
+export function useRecordEditor({ type, id, data }: Change): (() => void) | null {
+  const navigation = useNavigation();
+  if (data === null || ('source' in data && data.source === 'health')) return null;
+  switch (type) {
+    case 'profile':
+      return () => navigation.navigate('Profile');
+    case 'bpReading':
+      return () => navigation.navigate('Reading', { readingId: id });
+    case 'weightEntry':
+      return () => navigation.navigate('WeightHistory');
+    default:
+      return null;
+  }
+}

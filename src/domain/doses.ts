@@ -1,14 +1,22 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { sortBy } from 'es-toolkit/array';
-import type { LocalDate } from './localDate';
-import { getRecordedDateTime, getUtcOffsetMinutes, toInstant } from './localTime';
+import { toLocalDate, type LocalDate } from './localDate';
+import {
+  getRecordedDateTime,
+  getUtcOffsetMinutes,
+  toInstant,
+  type LocalDateTime,
+} from './localTime';
 import type { DoseLog, Medication, MedicationSchedule } from './records';
 import {
+  findActiveSchedule,
   getDoseDateTime,
   isDoseDate,
+  listDoseDates,
   listDoseTimes,
   listMedicationSchedules,
   type DoseTime,
+  type Regimen,
 } from './schedules';
 
 const DEADLINE_MINUTES = 180;
@@ -88,8 +96,8 @@ function listMedicationDoses(
   const doses = listResolvedDoses(medication, logs);
 
   for (const date of dates) {
-    const schedule = schedules.findLast(({ effectiveDate }) => effectiveDate <= date);
-    if (!schedule || schedule.stopped || !isDoseDate(schedule, date)) continue;
+    const schedule = findActiveSchedule(schedules, date);
+    if (!schedule || !isDoseDate(schedule, date)) continue;
     const { dose, unit } = schedule;
     for (const doseTime of listDoseTimes(schedule)) {
       const id = `${medication.id}_${date}_${doseTime.timing}`;
@@ -114,6 +122,19 @@ export function listDoses(
     listMedicationDoses(medication, uniqueDates, records, now),
   );
   return sortBy(doses, [({ scheduledFor }) => scheduledFor.getTime()]);
+}
+
+/** Returns when the first `count` doses would be due if `regimen` were saved at `now`. */
+export function previewDoses(
+  regimen: Omit<Regimen, 'dose' | 'unit'>,
+  count: number,
+  now: Date,
+): LocalDateTime[] {
+  // One more date than `count`, because all of today's deadlines may have passed.
+  const dateTimes = listDoseDates(regimen, toLocalDate(now), count + 1)
+    .flatMap((date) => listDoseTimes(regimen).map((doseTime) => getDoseDateTime(date, doseTime)))
+    .filter((dateTime) => !hasDeadlinePassed(toInstant(dateTime), now));
+  return sortBy(dateTimes, ['date', 'time']).slice(0, count);
 }
 
 export function createDoseLog(dose: ScheduledDose, state: DoseLog['state'], now: Date): DoseLog {

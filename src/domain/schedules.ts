@@ -4,7 +4,7 @@ import { pick } from 'es-toolkit/object';
 import type { Timing } from '@/api/generated/types.gen';
 import { countDaysBetween, shiftDate, type LocalDate } from './localDate';
 import type { ClockTime, LocalDateTime } from './localTime';
-import type { MedicationSchedule } from './records';
+import type { Medication, MedicationSchedule } from './records';
 
 export type ScheduledTiming = Exclude<Timing, 'asNeeded'>;
 
@@ -31,6 +31,12 @@ export interface DoseTime {
   reminderTime: ClockTime;
 }
 
+/** A medication with its latest schedule. */
+export interface Prescription {
+  medication: Medication;
+  schedule: MedicationSchedule;
+}
+
 export function getRegimen(schedule: MedicationSchedule): Regimen {
   return pick(schedule, REGIMEN_FIELDS);
 }
@@ -46,6 +52,30 @@ export function listMedicationSchedules(
   );
 }
 
+/** `schedules` are those of one medication, oldest first. Null before its start or after its stop. */
+export function findActiveSchedule(
+  schedules: readonly MedicationSchedule[],
+  date: LocalDate,
+): MedicationSchedule | null {
+  const schedule = schedules.findLast(({ effectiveDate }) => effectiveDate <= date);
+  return schedule && !schedule.stopped && schedule.startDate <= date ? schedule : null;
+}
+
+/** Omits a medication that has synced before its first schedule. */
+export function listPrescriptions(
+  medications: readonly Medication[],
+  schedules: readonly MedicationSchedule[],
+): Prescription[] {
+  return medications.flatMap((medication) => {
+    const schedule = listMedicationSchedules(medication.id, schedules).at(-1);
+    return schedule ? { medication, schedule } : [];
+  });
+}
+
+export function hasScheduledDoses({ schedule }: Prescription): boolean {
+  return !schedule.stopped && schedule.frequency !== 'asNeeded';
+}
+
 /** Empty for an as-needed regimen. */
 export function listDoseTimes({
   timings,
@@ -58,7 +88,7 @@ export function listDoseTimes({
 }
 
 export function isDoseDate({ frequency, startDate }: Recurrence, date: LocalDate): boolean {
-  if (frequency === 'asNeeded' || date < startDate) return false;
+  if (frequency === 'asNeeded') return false;
   return (
     frequency === 'daily' || countDaysBetween(startDate, date) % INTERVAL_DAYS[frequency] === 0
   );

@@ -3,7 +3,8 @@ import type { Regimen } from '@/domain/schedules';
 import { i18n } from '.';
 import { formatNumber } from './formatNumber';
 
-const DOSE_FRACTION_DIGITS = 3;
+/** Enough that no real dose is rounded: digoxin comes as 0.0625 mg. */
+export const MAX_DOSE_FRACTION_DIGITS = 6;
 
 type DoseAmount = Pick<Regimen, 'dose' | 'unit'>;
 
@@ -16,14 +17,18 @@ export function formatDoseUnit({ dose, unit }: DoseAmount): string {
 /** Returns "1 tablet" or "2.5 mg". */
 export function formatDose(amount: DoseAmount): string {
   return i18n.t('common.quantity', {
-    value: formatNumber(amount.dose, DOSE_FRACTION_DIGITS),
+    value: formatNumber(amount.dose, MAX_DOSE_FRACTION_DIGITS),
     unit: formatDoseUnit(amount),
   });
 }
 
-/** Returns "1 tablet daily". */
+/** Returns "1 tablet daily" or "5 mg, 2 times a day". */
 export function formatSchedule(regimen: Regimen): string {
-  return i18n.t(`medications.schedules.${regimen.frequency}`, { dose: formatDose(regimen) });
+  const { frequency, timings } = regimen;
+  return i18n.t(`medications.schedules.${frequency}`, {
+    dose: formatDose(regimen),
+    count: timings.length,
+  });
 }
 
 /** Returns "Morning, Evening". */

@@ -1,1 +1,18 @@
-export const doses = {} as const;
+export const doses = {
+  title: 'Doses',
+  progress: '{{takenCount}} of {{doseCount}} taken',
+  noDoses: 'No doses on this day',
+  addTitle: 'Add your medications',
+  addHint: 'Get a checklist and reminders',
+  lastNight: 'Last night',
+  dueNow: 'Due now',
+  states: { taken: 'Taken', skipped: 'Skipped', missed: 'Missed', untracked: 'Not logged' },
+  takenAt: 'Taken {{time}}',
+  snooze: 'Snooze 15 min',
+  snoozedUntil: 'Snoozed until {{time}}',
+  snoozed: 'Reminder snoozed',
+  allTaken: 'All taken',
+  takenCount: '{{count}} doses marked as taken',
+  logDose: 'Log a dose',
+  timeTaken: 'When did you take it?',
+} as const;

@@ -24,9 +24,12 @@ export const medications = {
     asNeeded: 'As needed',
   },
   schedules: {
-    daily: '{{dose}} daily',
-    everyOtherDay: '{{dose}} every other day',
-    weekly: '{{dose}} weekly',
+    daily_one: '{{dose}} daily',
+    daily_other: '{{dose}}, {{count}} times a day',
+    everyOtherDay_one: '{{dose}} every other day',
+    everyOtherDay_other: '{{dose}}, {{count}} times every other day',
+    weekly_one: '{{dose}} weekly',
+    weekly_other: '{{dose}}, {{count}} times on one day a week',
     asNeeded: '{{dose}} as needed',
   },
   units: {
@@ -41,9 +44,9 @@ export const medications = {
     title: 'Doses taken',
     period: 'Last {{dayCount}} days',
     taken: '{{count}} taken',
-    skipped: '{{count}} skipped',
-    missed: '{{count}} missed',
-    noneDue: 'No doses were due',
+    skipped: '{{count}}\u00a0skipped',
+    missed: '{{count}}\u00a0missed',
+    noneDue: 'No doses to count',
   },
 
   search: {
@@ -58,13 +61,16 @@ export const medications = {
     failedTitle: 'Search is not working',
     failedMessage: 'Try again, or add your medicine as you typed it.',
     useName: 'Use this name',
-    quotedName: '“{{name}}”',
     catalogue: 'US medicines from RxTerms (National Library of Medicine), {{date}}',
   },
 
   form: {
-    editTitle: 'Edit medication',
-    restartTitle: 'Restart medication',
+    titles: {
+      add: 'Dose and reminders',
+      edit: 'Edit medication',
+      rename: 'Edit name',
+      restart: 'Restart medication',
+    },
     name: 'Name',
     nameRequired: 'Enter the name of the medicine',
     nameEditHint:
@@ -83,23 +89,22 @@ export const medications = {
     reminderTime: '{{timing}} reminder',
     startDate: 'Start date',
     nextDoses: 'Next doses',
-    editHint: 'Changes apply from today. Earlier days stay as they were.',
+    editHint: 'Changes below apply from today. Earlier days stay as they were.',
     saved: 'Medication saved',
   },
 
   detail: {
     title: 'Medication',
     history: 'History',
-    editName: 'Edit name',
-    stop: 'Stop',
+    stop: 'Stop medication',
     restart: 'Restart',
     delete: 'Delete medication',
     missingTitle: 'This medication was deleted',
   },
   stopDialog: {
     title: 'Stop {{name}}?',
-    message: 'Its reminders end today. Your dose history stays, and you can restart it later.',
-    confirm: 'Stop medication',
+    message: 'Its reminders end now. Your dose history stays, and you can restart it later.',
+    confirm: 'Stop',
     done: 'Medication stopped',
   },
   deleteDialog: {

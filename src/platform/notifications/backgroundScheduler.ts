@@ -1,1 +1,4 @@
-export type BackgroundScheduler = object;
+export interface BackgroundScheduler {
+  /** Asks the system to run `task` now and then while the app is closed. It may never do so. */
+  registerTask(task: () => Promise<void>): Promise<void>;
+}

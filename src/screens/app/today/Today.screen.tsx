@@ -13,13 +13,15 @@ import { AddWeightTile } from '../weight/components/AddWeightTile';
 import { WeightCard } from '../weight/components/WeightCard';
 import { DateSelector } from './components/DateSelector';
 import { SaltCard } from './components/SaltCard';
+import { useNotificationNavigation } from './hooks/useNotificationNavigation';
 import { useSelectedDate } from './hooks/useSelectedDate';
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const [date, selectDate] = useSelectedDate();
+  const { scrollRef, onChecklistLayout } = useNotificationNavigation(selectDate);
   return (
-    <TabLayout title={t('common.appName')}>
+    <TabLayout title={t('common.appName')} scrollRef={scrollRef}>
       <DateSelector date={date} onChange={selectDate} />
       <SaltCard date={date} />
       <PressureCard date={date} />
@@ -28,8 +30,8 @@ export function TodayScreen(): ReactElement {
         <AddReadingTile date={date} />
         <AddWeightTile date={date} />
       </View>
+      <DoseChecklist date={date} onLayout={onChecklistLayout} />
       <SyncNotice />
-      <DoseChecklist date={date} />
       <MealList date={date} />
       <View className="flex-row flex-wrap gap-3">
         <StepsCard date={date} />

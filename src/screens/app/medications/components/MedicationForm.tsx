@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { TextField } from '@/components/form/TextField';
+import { Text } from '@/components/Text';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useSaveOnce } from '@/hooks/useSave';
+import { useShowToast } from '@/hooks/useShowToast';
+import { StackLayout } from '@/layouts/Stack.layout';
+import type { MedicationValues } from '@/services/medication.service';
+import { requestReminderPermission } from '@/services/reminders/reminderPreferences.service';
+import { medicationFormSchema, type MedicationFormInput } from '../medicationForm';
+import { DoseFields } from './DoseFields';
+import { ScheduleFields } from './ScheduleFields';
+import { StartFields } from './StartFields';
+
+interface MedicationFormProps {
+  /** `rename` is for a stopped medication, whose schedule cannot be edited. */
+  mode: 'add' | 'edit' | 'rename' | 'restart';
+  defaultValues: MedicationFormInput;
+  write: (values: MedicationValues) => void;
+  onSaved: () => void;
+}
+
+export function MedicationForm({
+  mode,
+  defaultValues,
+  write,
+  onSaved,
+}: MedicationFormProps): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const runSave = useSaveOnce();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(medicationFormSchema),
+    defaultValues,
+  });
+  const { isDirty } = useFormState({ control });
+  const disableGuard = useDiscardGuard(isDirty);
+  const hasScheduleFields = mode !== 'rename';
+
+  const submitForm = handleSubmit((values) => {
+    if (!runSave(() => write(values))) return;
+    showToast(t('medications.form.saved'));
+    disableGuard();
+    onSaved();
+    if (hasScheduleFields && values.regimen.frequency !== 'asNeeded')
+      void requestReminderPermission();
+  });
+
+  return (
+    <StackLayout
+      title={t(`medications.form.titles.${mode}`)}
+      exit={mode === 'add' ? 'back' : 'close'}
+      footer={<Button label={t('common.save')} onPress={() => void submitForm()} />}
+    >
+      <Card className="gap-4">
+        <TextField
+          control={control}
+          name="name"
+          label={t('medications.form.name')}
+          hint={mode === 'add' ? undefined : t('medications.form.nameEditHint')}
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+        {defaultValues.brandName !== '' && (
+          <TextField
+            control={control}
+            name="brandName"
+            label={t('medications.form.brandName')}
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+        )}
+      </Card>
+      {mode === 'edit' && (
+        <Text variant="secondary" className="px-4">
+          {t('medications.form.editHint')}
+        </Text>
+      )}
+      {hasScheduleFields && (
+        <>
+          <DoseFields control={control} autoFocus={mode === 'add'} />
+          <ScheduleFields control={control} />
+          <StartFields control={control} />
+        </>
+      )}
+    </StackLayout>
+  );
+}

@@ -27,6 +27,7 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): Reac
     >
       <ListRowContent {...content} />
       <Switch
+        role="none"
         aria-hidden
         tabIndex={-1}
         isSelected={value}

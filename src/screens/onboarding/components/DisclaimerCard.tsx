@@ -31,6 +31,7 @@ export function DisclaimerCard({
       >
         <Checkbox
           variant="secondary"
+          role="none"
           aria-hidden
           tabIndex={-1}
           isSelected={isAccepted}

@@ -26,3 +26,9 @@ html:root {
 .input__input[class*='outline-danger'] {
   outline: 2px solid var(--danger);
 }
+
+/* A multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+  resize: none;
+}

@@ -2,7 +2,7 @@ import { BottomSheet, type BottomSheetRef } from 'heroui-native/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { showDiscardDialog } from './discardDialog';
 import { IconButton } from './IconButton';
 
@@ -78,6 +78,8 @@ export function Sheet({
         {footer ? (
           <BottomSheet.Footer isSticky className="gap-2 bg-overlay pt-3">
             {footer}
+            {/* Covers the content that scrolls through the bottom safe area. */}
+            <View className="absolute inset-x-0 top-full bg-overlay pb-safe" />
           </BottomSheet.Footer>
         ) : null}
       </BottomSheet.Content>

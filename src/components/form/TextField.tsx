@@ -67,5 +67,5 @@ export function TextField<Values extends FieldValues, Output>({
 export function NumberField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ): ReactElement {
-  return <TextField keyboardType="decimal-pad" returnKeyType="done" selectTextOnFocus {...props} />;
+  return <TextField keyboardType="decimal-pad" returnKeyType="done" {...props} />;
 }

@@ -4,7 +4,15 @@ import { getGraph } from '../e2e/support/graphs';
 import { buildDish, buildMeal, buildReading, buildWeightEntry } from '../support/builders';
 import { captureScreen } from './capture';
 
-const GRAPH_NAMES = ['Blood pressure', 'Salt and pressure', 'Salt', 'Pulse', 'Potassium', 'Weight', 'Steps'];
+const GRAPH_NAMES = [
+  'Blood pressure',
+  'Salt and pressure',
+  'Salt',
+  'Pulse',
+  'Potassium',
+  'Weight',
+  'Steps',
+];
 
 for (const name of GRAPH_NAMES) {
   test(`${name} graph`, async ({ page, demoSession }) => {
@@ -42,8 +50,13 @@ test('Graph with one point', async ({ page, session }) => {
 });
 
 test('Graphs with sparse, flat and extreme values', async ({ page, session }) => {
-  const instants = [27, 26, 25, 20, 18, 11, 10, 3].map((age) => `${getPastDate(age)}T07:00:00.000Z`);
-  const saltyDish = buildDish({ name: 'Slow-cooked pork ramen with kimchi and pickled egg', saltG: 19.5 });
+  const instants = [27, 26, 25, 20, 18, 11, 10, 3].map(
+    (age) => `${getPastDate(age)}T07:00:00.000Z`,
+  );
+  const saltyDish = buildDish({
+    name: 'Slow-cooked pork ramen with kimchi and pickled egg',
+    saltG: 19.5,
+  });
   await session.pushRecords('bpReading', [
     ...instants.map((measuredAt) => buildReading({ measuredAt })),
     buildReading({ measuredAt: `${getPastDate(2)}T07:00:00.000Z`, systolic: 260, diastolic: 160 }),
@@ -52,7 +65,10 @@ test('Graphs with sparse, flat and extreme values', async ({ page, session }) =>
     ...instants.map((eatenAt) => buildMeal({ eatenAt })),
     buildMeal({ eatenAt: `${getPastDate(3)}T19:00:00.000Z`, dishes: [saltyDish] }),
   ]);
-  await session.pushRecords('weightEntry', instants.map((measuredAt) => buildWeightEntry({ measuredAt })));
+  await session.pushRecords(
+    'weightEntry',
+    instants.map((measuredAt) => buildWeightEntry({ measuredAt })),
+  );
   await openApp(page, session);
   await openTab(page, 'Graphs');
   await selectOption(page, 'Salt and pressure');

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { createContext, useContext, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { findNearestRecordedIndex, listRecordedIndexes, type Chart } from '@/domain/chart';
@@ -11,6 +11,9 @@ import { Text } from '../Text';
 
 /** A drag that first moves this far sideways moves the cursor; up or down, it scrolls the screen. */
 const DRAG_THRESHOLD = 8;
+
+/** False hides the cursors of the charts below it, for example from a captured image. */
+export const ChartCursorVisibility = createContext(true);
 
 interface ChartCursorProps {
   chart: Chart;
@@ -47,6 +50,7 @@ function Tooltip({ chart, layout, index }: ChartCursorProps & { index: number })
 
 /** Covers a chart, and shows the values of the recorded date nearest to a tap or a sideways drag. */
 export function ChartCursor({ chart, layout }: ChartCursorProps): ReactElement {
+  const isVisible = useContext(ChartCursorVisibility);
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
   const selectedIndex = listRecordedIndexes(chart).find(
     (index) => chart.dates[index] === selectedDate,
@@ -83,7 +87,7 @@ export function ChartCursor({ chart, layout }: ChartCursorProps): ReactElement {
       touchAction="pan-y"
     >
       <View collapsable={false} className="absolute inset-0">
-        {selectedIndex !== undefined && (
+        {isVisible && selectedIndex !== undefined && (
           <Tooltip chart={chart} layout={layout} index={selectedIndex} />
         )}
       </View>

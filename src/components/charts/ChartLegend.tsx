@@ -11,9 +11,11 @@ function LegendEntry({ symbol, color, label }: LegendItem): ReactElement {
   const fill = useColor(color);
   return (
     <View className="max-w-full flex-row items-center gap-1.5">
-      <Svg width={LEGEND_SYMBOL_SIZE} height={LEGEND_SYMBOL_SIZE}>
-        <Path d={LEGEND_SYMBOL_PATHS[symbol]} fill={fill} />
-      </Svg>
+      <View aria-hidden>
+        <Svg width={LEGEND_SYMBOL_SIZE} height={LEGEND_SYMBOL_SIZE}>
+          <Path d={LEGEND_SYMBOL_PATHS[symbol]} fill={fill} />
+        </Svg>
+      </View>
       <Text variant="secondary" className="shrink">
         {label}
       </Text>

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import type { Chart } from '@/domain/chart';
+import { countRecordedDays, type Chart } from '@/domain/chart';
 import { useColor } from '@/hooks/useColor';
 import { layOutChart, type ChartLayout, type ChartSize } from '@/services/graphs/chartLayout';
 import { describeChart } from '@/services/graphs/chartText';
@@ -63,17 +63,17 @@ function Drawing({
 }
 
 interface DailyChartProps {
-  /** Must have a value in every panel. */
   chart: Chart;
   /** Names the chart in its spoken summary. */
   title: string;
   plotHeight: number;
 }
 
-/** A chart of daily values with its axes, legend, spoken summary and a value on touch. */
-export function DailyChart({ chart, title, plotHeight }: DailyChartProps): ReactElement {
+/** A chart with its axes, legend, spoken summary and a value on touch. Nothing without values. */
+export function DailyChart({ chart, title, plotHeight }: DailyChartProps): ReactElement | null {
   const { fontScale } = useWindowDimensions();
   const fontSize = clamp(LABEL_FONT_SIZE * fontScale, MAX_LABEL_FONT_SIZE);
+  if (countRecordedDays(chart) === 0) return null;
   return (
     <View className="gap-2">
       <View accessible role="img" aria-label={describeChart(chart, title)}>

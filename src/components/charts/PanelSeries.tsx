@@ -90,8 +90,10 @@ function BarSeries({ series, plot }: SeriesProps): ReactElement {
     frontColor: overTargetIndexes.includes(index) ? overTargetColor : color,
     labelComponent: renderNoLabel,
   }));
+  // Not BarChart's `initialSpacing`, which applies once or twice depending on the layout engine.
+  const paddingLeft = OVERFLOW + (plot.dayWidth - barWidth) / 2;
   return (
-    <View style={getFrameStyle(plot)}>
+    <View style={[getFrameStyle(plot), { paddingLeft }]}>
       <BarChart
         {...SERIES_ONLY_PROPS}
         data={bars}
@@ -99,7 +101,7 @@ function BarSeries({ series, plot }: SeriesProps): ReactElement {
         width={plot.width + 2 * OVERFLOW}
         height={plot.height}
         maxValue={plot.height}
-        initialSpacing={OVERFLOW + (plot.dayWidth - barWidth) / 2}
+        initialSpacing={0}
         spacing={plot.dayWidth - barWidth}
         barWidth={barWidth}
         barBorderTopLeftRadius={radius}

@@ -6,6 +6,7 @@ export const graphs = {
   previousPeriod: 'Previous period',
   nextPeriod: 'Next period',
   moreGraphs: 'More graphs',
+  averages: 'Averages',
   titles: {
     pressure: 'Blood pressure',
     saltAndPressure: 'Salt and pressure',
@@ -71,6 +72,8 @@ export const graphs = {
   overTarget: 'Over target',
   valueOverTarget: '{{value}}, over target',
 
+  recordedDays_one: '{{count}} day',
+  recordedDays_other: '{{recordedCount}} of {{count}} days',
   averageOfDays_one: 'Average of {{count}} day',
   averageOfDays_other: 'Average of {{count}} days',
   averageOfMornings_one: 'Average of {{count}} morning',

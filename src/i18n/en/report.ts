@@ -1,1 +1,87 @@
-export const report = {} as const;
+export const report = {
+  title: 'Home blood pressure report',
+  introTitle: 'For your doctor',
+  intro: 'Choose a period, then show the report on your phone or share it.',
+  from: 'From',
+  to: 'To',
+  open: 'Open report',
+  rangeErrors: {
+    reversed: 'The first day must not be after the last day',
+    tooLong: 'Choose up to {{maxDayCount}} days. This period has {{dayCount}}.',
+  },
+  contents: 'In this report',
+  doses: 'Doses',
+
+  share: { image: 'Share image', pdf: 'Share PDF' },
+  preparingImage: 'Preparing the image…',
+  shareFailed: {
+    image: 'Could not share the image. Try again, or share the PDF.',
+    pdf: 'Could not share the PDF. Check that your phone has free space, then try again.',
+  },
+  fileName: 'Saltline-report-{{start}}-to-{{end}}',
+
+  sexAndAge: '{{sex}}, {{age}}',
+  birthDate: 'Born {{date}}',
+  activity: '{{level}} activity',
+  period: '{{range}} ({{length}})',
+
+  averages: { morning: 'Morning average', evening: 'Evening average' },
+  pulse: 'Pulse {{pulse}}',
+  noReadings: 'No readings',
+  readingCount_one: '{{count}} reading',
+  readingCount_other: '{{count}} readings',
+  readingsOnDays: '{{readings}} on {{days}}',
+  lastWeek: 'Last 7 days',
+  highest: 'Highest',
+  lowest: 'Lowest',
+  irregularPulse: 'Irregular pulse',
+  ofReadings: 'Of {{readings}}',
+  notRecorded: 'Not recorded',
+
+  pressureChart: 'Blood pressure and pulse',
+  pressureChartNote: 'Daily average of all readings',
+  medicationChanges: 'Medication changes',
+  changes: {
+    started: 'Started {{name}}',
+    restarted: 'Restarted {{name}}',
+    stopped: 'Stopped {{name}}',
+    changed: 'Changed {{name}} from {{previousRegimen}} to {{regimen}}',
+  },
+
+  adherence: 'Dose adherence',
+  noDosesDue: 'No doses due in this period',
+  dosesTaken: '{{takenCount}} of {{dueCount}} taken',
+  asNeededDoseCount_one: '{{count}} dose taken as needed',
+  asNeededDoseCount_other: '{{count}} doses taken as needed',
+  regimen: '{{schedule}} ({{timings}})',
+  perDose: '{{dose}} per dose,',
+
+  salt: 'Daily salt (estimate)',
+  saltCoverage: 'Average, {{days}} logged',
+  weight: 'Weight',
+  steps: 'Average steps',
+
+  method:
+    'Self-recorded at home. Morning is 04:00–11:00; evening is 17:00–03:59. Each day is averaged first, then the days. Days without records are left out. Highest and lowest are single readings, by systolic pressure. Salt is estimated from logged meals only. Adherence is doses taken out of doses due. {{hiddenReadings}}',
+  hiddenReadingCount_zero: 'No readings were hidden.',
+  hiddenReadingCount_one: '{{count}} hidden reading is not counted.',
+  hiddenReadingCount_other: '{{count}} hidden readings are not counted.',
+  createdOn: 'Made with Saltline on {{date}}',
+
+  table: {
+    title: 'Daily records',
+    key: 'Pressure is in mmHg, with the pulse after it. ×2 marks the average of 2 readings, and * an irregular pulse. A dash means that nothing was recorded.',
+    date: 'Date',
+    morning: 'Morning',
+    daytime: 'Daytime',
+    evening: 'Evening',
+    doses: 'Doses taken',
+    salt: 'Salt',
+    weight: 'Weight',
+    steps: 'Steps',
+    doseCounts: '{{takenCount}} of {{dueCount}}',
+    repeatMark: '×{{readingCount}}',
+    irregularMark: '*',
+  },
+  notes: { title: 'Notes on readings', time: 'Time', reading: 'Reading', note: 'Note' },
+} as const;

@@ -4,6 +4,8 @@ import type { ValueAxis } from '@/domain/chartAxes';
 
 /** Keeps a recorded zero visible, unlike a date without a record. */
 const MIN_BAR_HEIGHT = 2;
+const MAX_BAR_WIDTH = 24;
+const MAX_POINT_RADIUS = 4.5;
 const TRIANGLE_GAP = 2;
 
 export const LEGEND_SYMBOL_SIZE = 14;
@@ -37,7 +39,7 @@ export function getValueY({ top, height, axis }: Plot, value: number): number {
 }
 
 export function getBarWidth(plot: Plot): number {
-  return Math.min(plot.dayWidth * 0.66, 24);
+  return Math.min(plot.dayWidth * 0.66, MAX_BAR_WIDTH);
 }
 
 export function getBarHeight(plot: Plot, value: number): number {
@@ -46,8 +48,11 @@ export function getBarHeight(plot: Plot, value: number): number {
 
 /** A point without neighbours has no line, so it is drawn larger. */
 export function getPointRadius(plot: Plot, { values }: Series, index: number): number {
+  if (values.filter((value) => value !== null).length === 1) return MAX_POINT_RADIUS;
   const isIsolated = (values[index - 1] ?? values[index + 1] ?? null) === null;
-  return isIsolated ? clamp(plot.dayWidth * 0.45, 2.5, 5) : clamp(plot.dayWidth * 0.3, 1, 4);
+  return isIsolated
+    ? clamp(plot.dayWidth * 0.36, 2.5, MAX_POINT_RADIUS)
+    : clamp(plot.dayWidth * 0.3, 1, MAX_POINT_RADIUS);
 }
 
 /** Returns an SVG path with a triangle above each bar that is over its target. */

@@ -72,6 +72,13 @@ export function formatChartDate(chart: Chart, index: number, style: DateStyle): 
   return formatDate(date, style);
 }
 
+/** Returns "28 of 30 days" or "No records". */
+export function describeRecordedDays(chart: Chart): string {
+  const recordedCount = countRecordedDays(chart);
+  if (recordedCount === 0) return i18n.t('graphs.noRecordsShort');
+  return i18n.t('graphs.recordedDays', { recordedCount, count: chart.dates.length });
+}
+
 function describeWeightChange(chart: Chart): string | null {
   const [firstIndex = 0] = listRecordedIndexes(chart);
   const [firstKg, ...laterWeights] = chart.panels[0].series[0].values.filter((kg) => kg !== null);

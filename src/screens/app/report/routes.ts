@@ -1,1 +1,3 @@
-export const reportRoutes = {};
+import { ReportViewScreen } from './ReportView.screen';
+
+export const reportRoutes = { ReportView: ReportViewScreen };

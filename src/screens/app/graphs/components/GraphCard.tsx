@@ -13,11 +13,11 @@ import { EmptyGraph } from './EmptyGraph';
 import { GraphHeader } from './GraphHeader';
 
 const PLOT_HEIGHT = 160;
-const TWO_PANEL_PLOT_HEIGHT = 132;
+const TWO_PANEL_PLOT_HEIGHT = 124;
 
 function HeadlineFigure({ figure, unit, coverage, detail }: Headline): ReactElement {
   return (
-    <View accessible className="-my-2">
+    <View accessible className="-mt-2">
       <View className="flex-row flex-wrap items-baseline gap-x-1.5">
         <Text variant="figure">{figure}</Text>
         <Text className="text-muted">{unit}</Text>

@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import type { Chart } from '@/domain/chart';
 import { GRAPH_KINDS, type GraphKind } from '@/domain/graphs';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { describeHeadline } from '@/services/graphs/chartText';
+import { describeHeadline, describeRecordedDays } from '@/services/graphs/chartText';
 import { GRAPH_STYLES } from '../graphStyles';
 
 interface OverviewCardProps {
@@ -39,7 +39,7 @@ function OverviewCard({ kind, chart, onPress }: OverviewCardProps): ReactElement
             <Text variant="secondary">{headline.unit}</Text>
           </View>
         )}
-        <Text variant="secondary">{headline?.coverage ?? t('graphs.noRecordsShort')}</Text>
+        <Text variant="secondary">{describeRecordedDays(chart)}</Text>
       </View>
       {headline && <Sparkline chart={chart} />}
     </PressableCard>
@@ -61,7 +61,7 @@ export function GraphOverview({
   const { t } = useTranslation();
   return (
     <>
-      <SectionHeader title={t('graphs.moreGraphs')} />
+      <SectionHeader title={t('graphs.moreGraphs')} detail={t('graphs.averages')} />
       <View className="flex-row flex-wrap gap-3">
         {GRAPH_KINDS.filter((kind) => kind !== selectedKind).map((kind) => (
           <OverviewCard

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array';
 import { computeAdherence, type Adherence } from './adherence';
 import type { MedicationRecords } from './doses';
 import { isDateInRange, type DateRange } from './localDate';
@@ -36,6 +37,12 @@ function isInUse(
   return isActive || adherence !== null || asNeededDoseCount > 0;
 }
 
+/** Scheduled medications come first, then as-needed ones, then stopped ones. */
+function getSortRank({ schedule }: ReportMedication): number {
+  if (!schedule || schedule.stopped) return 2;
+  return schedule.frequency === 'asNeeded' ? 1 : 0;
+}
+
 function addPreviousSchedule(
   change: MedicationChange,
   schedules: readonly MedicationSchedule[],
@@ -64,9 +71,10 @@ export function summarizeMedications(
       asNeededDoseCount: asNeededLogs.filter((log) => log.medicationId === medication.id).length,
     };
   });
+  const usedMedications = medications.filter((medication) => isInUse(medication, range));
   return {
     adherence: overall,
-    medications: medications.filter((medication) => isInUse(medication, range)),
+    medications: sortBy(usedMedications, [getSortRank]),
     medicationChanges: listMedicationChanges(range, records).map((change) =>
       addPreviousSchedule(change, records.schedules),
     ),

@@ -23,7 +23,7 @@ function Grid({ layout }: { layout: ChartLayout }): ReactElement {
   return (
     <Svg width={layout.width} height={layout.height} style={StyleSheet.absoluteFill}>
       <Path d={layout.paths.grid} stroke={gridColor} />
-      <Path d={layout.paths.markers} stroke={markerColor} fill="none" />
+      <Path d={layout.paths.markers} stroke={markerColor} strokeOpacity={0.6} fill="none" />
       {markers.map(({ text, x, y }) => (
         <Circle key={text} cx={x} cy={y} r={layout.markerRadius} fill={markerColor} />
       ))}

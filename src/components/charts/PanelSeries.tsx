@@ -7,6 +7,8 @@ import {
   getBarHeight,
   getBarWidth,
   getPointRadius,
+  getPointShape,
+  getSquareSide,
   type Plot,
 } from '@/services/graphs/chartGeometry';
 import type { PanelLayout } from '@/services/graphs/chartLayout';
@@ -55,11 +57,16 @@ function renderNoLabel(): null {
 
 function LineSeries({ series, plot }: SeriesProps): ReactElement {
   const color = useColor(series.name);
-  const points = series.values.map((value, index) => ({
-    value: value === null ? undefined : value - plot.axis.min,
-    dataPointRadius: getPointRadius(plot, series, index),
-    labelComponent: renderNoLabel,
-  }));
+  const points = series.values.map((value, index) => {
+    const radius = getPointRadius(plot, series, index);
+    return {
+      value: value === null ? undefined : value - plot.axis.min,
+      dataPointRadius: radius,
+      dataPointWidth: getSquareSide(radius),
+      dataPointHeight: getSquareSide(radius),
+      labelComponent: renderNoLabel,
+    };
+  });
   return (
     <View testID="line-series" style={[getFrameStyle(plot), { paddingTop: LINE_OFFSET }]}>
       <LineChart
@@ -74,6 +81,7 @@ function LineSeries({ series, plot }: SeriesProps): ReactElement {
         thickness={2}
         color={color}
         dataPointsColor={color}
+        dataPointsShape={getPointShape(series) === 'square' ? 'rectangular' : 'circular'}
       />
     </View>
   );
@@ -93,7 +101,7 @@ function BarSeries({ series, plot }: SeriesProps): ReactElement {
   // Not BarChart's `initialSpacing`, which applies once or twice depending on the layout engine.
   const paddingLeft = OVERFLOW + (plot.dayWidth - barWidth) / 2;
   return (
-    <View style={[getFrameStyle(plot), { paddingLeft }]}>
+    <View testID="bar-series" style={[getFrameStyle(plot), { paddingLeft }]}>
       <BarChart
         {...SERIES_ONLY_PROPS}
         data={bars}

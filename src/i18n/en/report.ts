@@ -2,6 +2,7 @@ export const report = {
   title: 'Home blood pressure report',
   introTitle: 'For your doctor',
   intro: 'Choose a period, then show the report on your phone or share it.',
+  dayCount: 'Days up to today',
   from: 'From',
   to: 'To',
   open: 'Open report',
@@ -62,7 +63,7 @@ export const report = {
   steps: 'Average steps',
 
   method:
-    'Self-recorded at home. Morning is 04:00–11:00; evening is 17:00–03:59. Each day is averaged first, then the days. Days without records are left out. Highest and lowest are single readings, by systolic pressure. Salt is estimated from logged meals only. Adherence is doses taken out of doses due. {{hiddenReadings}}',
+    'Self-recorded at home. Morning is {{morningStart}} to {{morningEnd}}; evening is from {{eveningStart}} until the next morning begins. Each day is averaged first, then the days. Days without records are left out. Highest and lowest are single readings, by systolic pressure. Salt is estimated from logged meals only. Adherence is doses taken out of doses due. {{hiddenReadings}}',
   hiddenReadingCount_zero: 'No readings were hidden.',
   hiddenReadingCount_one: '{{count}} hidden reading is not counted.',
   hiddenReadingCount_other: '{{count}} hidden readings are not counted.',

@@ -10,7 +10,8 @@ const TRIANGLE_GAP = 2;
 
 export const LEGEND_SYMBOL_SIZE = 14;
 export const LEGEND_SYMBOL_PATHS = {
-  line: 'M2 7a5 5 0 1 0 10 0a5 5 0 1 0 -10 0Z',
+  square: 'M2.5 2.5h9v9h-9Z',
+  circle: 'M2 7a5 5 0 1 0 10 0a5 5 0 1 0 -10 0Z',
   bar: 'M3 13V4a3 3 0 0 1 3 -3h2a3 3 0 0 1 3 3V13Z',
   triangle: 'M1 12H13L7 2Z',
   dashes: 'M0 6h5.5v2H0ZM8.5 6H14v2H8.5Z',
@@ -44,6 +45,16 @@ export function getBarWidth(plot: Plot): number {
 
 export function getBarHeight(plot: Plot, value: number): number {
   return Math.max((plot.height * value) / plot.axis.max, MIN_BAR_HEIGHT);
+}
+
+/** The two lines that share a panel differ in shape too, so that they need no colour. */
+export function getPointShape({ name }: Series): 'circle' | 'square' {
+  return name === 'diastolic' ? 'square' : 'circle';
+}
+
+/** Returns the side of a square point with the same area as a round one. */
+export function getSquareSide(radius: number): number {
+  return radius * Math.sqrt(Math.PI);
 }
 
 /** A point without neighbours has no line, so it is drawn larger. */

@@ -92,7 +92,7 @@ function layOutPanels(
   const panels: PanelLayout[] = [];
   let bottom = 0;
   for (const { panel, height, axis } of scales) {
-    const top = panels.length === 0 ? areaTop : bottom + fontSize * 3;
+    const top = panels.length === 0 ? areaTop : bottom + fontSize * 3.4;
     panels.push({ panel, plot: { ...columns, top, height, axis } });
     bottom = top + height;
   }

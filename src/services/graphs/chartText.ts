@@ -22,6 +22,7 @@ import {
   formatWeight,
   MISSING_VALUE,
 } from '@/i18n/formatNumber';
+import { getPointShape, type LEGEND_SYMBOL_PATHS } from './chartGeometry';
 
 export interface Headline {
   figure: string;
@@ -32,7 +33,7 @@ export interface Headline {
 }
 
 export interface LegendItem {
-  symbol: 'line' | 'bar' | 'triangle' | 'dashes';
+  symbol: keyof typeof LEGEND_SYMBOL_PATHS;
   color: SeriesName | 'salt-over' | 'muted';
   label: string;
 }
@@ -170,10 +171,10 @@ function listTargetItems(panel: ChartPanel): LegendItem[] {
 /** A single series is named by the chart's title, so it gets no item. */
 export function listLegendItems({ panels }: Chart): LegendItem[] {
   const seriesItems = panels.flatMap((panel) =>
-    panel.series.map(({ name }) => ({
-      symbol: QUANTITIES[panel.quantity].mark,
-      color: name,
-      label: i18n.t(`graphs.series.${name}`),
+    panel.series.map<LegendItem>((series) => ({
+      symbol: QUANTITIES[panel.quantity].mark === 'bar' ? 'bar' : getPointShape(series),
+      color: series.name,
+      label: i18n.t(`graphs.series.${series.name}`),
     })),
   );
   return [...(seriesItems.length > 1 ? seriesItems : []), ...panels.flatMap(listTargetItems)];

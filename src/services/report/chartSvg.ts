@@ -10,6 +10,8 @@ import {
   getBarWidth,
   getDateX,
   getPointRadius,
+  getPointShape,
+  getSquareSide,
   getValueY,
   LEGEND_SYMBOL_PATHS,
   LEGEND_SYMBOL_SIZE,
@@ -21,7 +23,7 @@ import { html, type Markup } from './markup';
 
 const FONT_SIZE = 9;
 /** Points are smaller on paper, like the text. */
-const POINT_SCALE = 0.65;
+const POINT_SCALE = 0.75;
 /** Bars within their target are pale, so that those over it stand out in greyscale. */
 const WITHIN_TARGET_OPACITY = 0.5;
 
@@ -31,6 +33,12 @@ const LABEL_STYLES = {
   marker: 'fill: var(--surface); font-weight: bold',
 };
 
+function renderPoint(series: Series, x: number, y: number, radius: number): Markup {
+  if (getPointShape(series) === 'circle') return html`<circle cx="${x}" cy="${y}" r="${radius}" />`;
+  const side = getSquareSide(radius);
+  return html`<rect x="${x - side / 2}" y="${y - side / 2}" width="${side}" height="${side}" />`;
+}
+
 function renderLine(series: Series, plot: Plot): Markup {
   const points = series.values.flatMap((value, index) =>
     value === null ? [] : { index, x: getDateX(plot, index), y: getValueY(plot, value) },
@@ -39,9 +47,8 @@ function renderLine(series: Series, plot: Plot): Markup {
     const continuesLine = typeof series.values[index - 1] === 'number';
     return `${continuesLine ? 'L' : 'M'}${x} ${y}`;
   });
-  const circles = points.map(
-    ({ index, x, y }) =>
-      html`<circle cx="${x}" cy="${y}" r="${getPointRadius(plot, series, index) * POINT_SCALE}" />`,
+  const dots = points.map(({ index, x, y }) =>
+    renderPoint(series, x, y, getPointRadius(plot, series, index) * POINT_SCALE),
   );
   return html`<g style="color: var(--${series.name})" fill="currentColor">
     <path
@@ -51,7 +58,7 @@ function renderLine(series: Series, plot: Plot): Markup {
       stroke-width="1.4"
       stroke-linejoin="round"
     />
-    ${circles}
+    ${dots}
   </g>`;
 }
 
@@ -98,7 +105,7 @@ export function renderChart(chart: Chart, width: number, plotHeight: number): Ma
   });
   return html`<svg class="chart" viewBox="0 0 ${width} ${height}" font-size="${FONT_SIZE}">
     <path d="${paths.grid}" style="stroke: var(--separator)" />
-    <path d="${paths.markers}" fill="none" style="stroke: var(--medication)" />
+    <path d="${paths.markers}" fill="none" opacity="0.5" style="stroke: var(--medication)" />
     ${panels.map(renderPanel)}
     <path d="${paths.targets}" stroke-dasharray="3 3" style="stroke: var(--muted)" />
     <path d="${paths.overTarget}" style="fill: var(--salt-over)" />

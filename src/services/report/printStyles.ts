@@ -53,7 +53,7 @@ const RULES = `
   .extremes { flex: 0.75; }
   .medications { flex: 1.15; }
   * + .list-item, .last-week { margin-top: 4px; }
-  .change { margin-right: 8px; }
+  .change { display: inline-block; margin-top: 1px; margin-right: 8px; }
   .change-date { white-space: nowrap; }
 
   .chart { display: block; width: 100%; height: auto; overflow: visible; }

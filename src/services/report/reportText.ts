@@ -1,4 +1,9 @@
-import type { PeriodAverage } from '@/domain/bloodPressure';
+import {
+  EVENING_START,
+  MORNING_END,
+  MORNING_START,
+  type PeriodAverage,
+} from '@/domain/bloodPressure';
 import type { Chart } from '@/domain/chart';
 import { getRecordedDateTime } from '@/domain/localTime';
 import { computeAge } from '@/domain/profile';
@@ -134,6 +139,9 @@ function describeChartFigure(label: string, chart: Chart, coverage?: string): Fi
 
 function describeMethod({ hiddenReadingCount }: Report): string {
   return i18n.t('report.method', {
+    morningStart: formatTime(MORNING_START),
+    morningEnd: formatTime(MORNING_END),
+    eveningStart: formatTime(EVENING_START),
     hiddenReadings: i18n.t('report.hiddenReadingCount', { count: hiddenReadingCount }),
   });
 }

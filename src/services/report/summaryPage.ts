@@ -8,11 +8,11 @@ import { PAGE_WIDTH } from './printStyles';
 import { describeReport, type AverageText } from './reportText';
 
 const COLUMN_WIDTH = 295;
-/** With more medications or changes than this, the charts are lower to keep to one page. */
-const MAX_SHORT_LIST_LENGTH = 4;
+/** With more medication changes than this, the charts are lower to keep to one page. */
+const MAX_REGULAR_CHANGE_COUNT = 2;
 const PLOT_HEIGHTS = {
-  regular: { pressure: 140, salt: 72, weight: 48 },
-  compact: { pressure: 104, salt: 60, weight: 42 },
+  regular: { pressure: 116, salt: 60, weight: 42 },
+  compact: { pressure: 96, salt: 54, weight: 36 },
 };
 
 function renderAverage({ label, value, detail, unitAndPulse, lastWeek }: AverageText): Markup {
@@ -53,8 +53,8 @@ function renderChanges({ marker, date, descriptions }: MarkedChanges): Markup {
 export function renderSummaryPage(report: Report): Markup {
   const text = describeReport(report);
   const { pressureAndPulse, salt, weight } = report.charts;
-  const listLength = Math.max(report.medications.length, report.medicationChanges.length);
-  const plotHeights = PLOT_HEIGHTS[listLength > MAX_SHORT_LIST_LENGTH ? 'compact' : 'regular'];
+  const isCompact = report.medicationChanges.length > MAX_REGULAR_CHANGE_COUNT;
+  const plotHeights = PLOT_HEIGHTS[isCompact ? 'compact' : 'regular'];
   return html`
     <header>
       <div class="row">

@@ -7,7 +7,6 @@ import { READING_FILTERS, type GraphKind, type ReadingFilter } from '@/domain/gr
 import { TabLayout } from '@/layouts/Tab.layout';
 import { playSelectionHaptic } from '@/platform/haptics';
 import { loadGraphData } from '@/services/graphs/graphData';
-import { DayCountControl } from './components/DayCountControl';
 import { GraphCard } from './components/GraphCard';
 import { GraphOverview } from './components/GraphOverview';
 import { GraphSwitcher } from './components/GraphSwitcher';
@@ -40,8 +39,12 @@ export function GraphsScreen(): ReactElement | null {
   return (
     <TabLayout title={t('common.tabs.Graphs')} scrollRef={scrollRef}>
       <GraphSwitcher value={kind} onChange={selectGraph} />
-      <DayCountControl
-        dayCounts={DAY_COUNTS}
+      <SegmentedControl
+        label={t('graphs.periodLength')}
+        options={DAY_COUNTS.map((count) => ({
+          value: count,
+          label: t('graphs.dayCount', { count }),
+        }))}
         value={period.dayCount}
         onChange={period.setDayCount}
       />

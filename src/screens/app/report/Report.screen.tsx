@@ -5,14 +5,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card, CardHeader } from '@/components/Card';
-import { FieldError } from '@/components/form/Field';
+import { Field, FieldError } from '@/components/form/Field';
 import { FieldRow } from '@/components/form/FieldRow';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { getRangeEndingOn, type DateRange } from '@/domain/localDate';
 import { countDates, MAX_REPORT_DAY_COUNT, validateReportRange } from '@/domain/report';
+import { formatNumber } from '@/i18n/formatNumber';
 import { TabLayout } from '@/layouts/Tab.layout';
 import { useToday } from '@/stores/clock.store';
-import { DayCountControl } from '../graphs/components/DayCountControl';
 import { DateButton } from './components/DateButton';
 import { ReportContents } from './components/ReportContents';
 
@@ -31,14 +32,21 @@ export function ReportScreen(): ReactElement {
 
   return (
     <TabLayout title={t('common.tabs.Report')}>
-      <DayCountControl
-        dayCounts={PRESET_DAY_COUNTS}
-        value={isPreset ? selection : null}
-        onChange={setSelection}
-      />
       <Card>
         <CardHeader icon={Stethoscope} title={t('report.introTitle')} />
         <Text className="text-muted">{t('report.intro')}</Text>
+        <Field label={t('report.dayCount')}>
+          <SegmentedControl
+            label={t('report.dayCount')}
+            options={PRESET_DAY_COUNTS.map((count) => ({
+              value: count,
+              label: formatNumber(count),
+              accessibilityLabel: t('graphs.dayCount', { count }),
+            }))}
+            value={isPreset ? selection : null}
+            onChange={setSelection}
+          />
+        </Field>
         <FieldRow>
           <DateButton
             label={t('report.from')}
@@ -63,7 +71,7 @@ export function ReportScreen(): ReactElement {
           icon={FileText}
           label={t('report.open')}
           isDisabled={error !== null}
-          onPress={() => navigation.navigate('ReportView', range)}
+          onPress={() => navigation.navigate('ReportView', { range })}
         />
       </Card>
       {!error && <ReportContents range={range} />}

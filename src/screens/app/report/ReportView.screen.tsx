@@ -58,9 +58,11 @@ function ShareableReport({ report, appTheme }: ShareableReportProps): ReactEleme
 }
 
 /** The report to hand over. It is shown in the app's theme, and shared in the light one. */
-export function ReportViewScreen({ route }: StaticScreenProps<DateRange>): ReactElement | null {
+export function ReportViewScreen({
+  route,
+}: StaticScreenProps<{ range: DateRange }>): ReactElement | null {
   const { theme } = useUniwind();
-  const report = useReport(route.params);
+  const report = useReport(route.params.range);
   if (!report) return null;
   return (
     <ScopedTheme theme="light">

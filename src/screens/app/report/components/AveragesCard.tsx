@@ -48,7 +48,7 @@ function Average({
 
 function Extreme({ label, value, detail }: Figure): ReactElement {
   return (
-    <View accessible className="max-w-full">
+    <View accessible className="max-w-full grow">
       <Text variant="secondary">{label}</Text>
       <Text variant="heading">{value}</Text>
       <Text variant="caption">{detail}</Text>
@@ -77,7 +77,7 @@ export function AveragesCard({
       {extremes.length > 0 && (
         <>
           <Divider />
-          <View className="flex-row flex-wrap justify-between gap-3">
+          <View className="flex-row flex-wrap gap-3">
             {extremes.map((figure) => (
               <Extreme key={figure.label} {...figure} />
             ))}

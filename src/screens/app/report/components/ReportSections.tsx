@@ -20,10 +20,11 @@ export function ReportSections({ report }: { report: Report }): ReactElement {
   const { pressureAndPulse, salt, weight } = report.charts;
   return (
     <>
-      <View accessible className="gap-0.5 px-1">
+      {/* Focusable, so that a keyboard can scroll a report that has no controls. */}
+      <View accessible focusable className="gap-0.5 px-1">
         <Text variant="heading">{text.name}</Text>
         <Text variant="secondary">{text.profile}</Text>
-        <Text className="font-medium">{text.period}</Text>
+        <Text className="text-sm font-semibold">{text.period}</Text>
       </View>
       <AveragesCard averages={text.averages} extremes={text.extremes} />
       <PressureChartCard

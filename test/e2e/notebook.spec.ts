@@ -60,7 +60,7 @@ test('daytime, hidden and duplicate readings are reachable', async ({ page, sess
     buildReading({ ...FRIDAY_MORNING, ...IMPORTED_FIELDS, hidden: true }),
   ]);
 
-  await pressButton(page, /Daytime 132\/84 · 1 hidden · 1 duplicate/);
+  await pressButton(page, /Daytime 132\/84 · 1\shidden · 1\sduplicate/);
 
   await expect(getButton(page, /^132\/84/)).toHaveText([/Hidden/, /Duplicate/, /Typed/]);
 });
@@ -116,7 +116,7 @@ test('a reading that is shown again returns to the average', async ({ page, sess
   await openNotebookWith(page, session, [
     buildReading({ ...FRIDAY_MORNING, ...IMPORTED_FIELDS, hidden: true }),
   ]);
-  await pressButton(page, /1 hidden/);
+  await pressButton(page, /1\shidden/);
   await pressButton(page, /^132\/84/);
 
   await pressButton(page, 'Show again');
@@ -135,4 +135,15 @@ test('the calendar reaches a reading from ten years ago', async ({ page, session
   await pickDateTime(page, '2015-03-13');
 
   await expect(getButton(page, /^Morning, Friday, March 13/)).toBeInViewport();
+});
+
+test('scrolling reaches the first week', async ({ page, session }) => {
+  await openNotebookWith(page, session, [buildReading({ measuredAt: '2024-09-02T07:00:00.000Z' })]);
+  await getText(page, 'Average').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+
+    await expect(getButton(page, /^Morning, Monday, September 2/)).toBeInViewport({ timeout: 500 });
+  }).toPass();
 });

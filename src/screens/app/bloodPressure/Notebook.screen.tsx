@@ -1,10 +1,14 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { clamp, range } from 'es-toolkit/math';
+import { FlashList } from '@shopify/flash-list';
+import { range } from 'es-toolkit/math';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
-import { useRef, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BadgeButton } from '@/components/BadgeButton';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
@@ -51,20 +55,16 @@ interface WeekListProps {
   today: LocalDate;
 }
 
-/** The list holds only week indexes. Each week reads its own readings when it comes on screen. */
+/**
+ * The list holds only week indexes. Each week reads its own readings when it comes on screen. Going
+ * to a date restarts the list there: FlashList cannot scroll exactly to a far, unmeasured item.
+ */
 function WeekList({ notebookRange, initialDate, today }: WeekListProps): ReactElement {
   const { t } = useTranslation();
-  const listRef = useRef<FlashListRef<number>>(null);
+  const [selectedDate, setSelectedDate] = useState(initialDate);
   const lastWeekEnd = getWeekEnd(notebookRange.end, firstWeekdayIndex);
-  const maxWeekIndex = getWeekIndex(notebookRange.start, lastWeekEnd);
-
-  function findNearestWeekIndex(date: LocalDate): number {
-    return clamp(getWeekIndex(date, lastWeekEnd), 0, maxWeekIndex);
-  }
-
-  function scrollToDate(date: Date): void {
-    void listRef.current?.scrollToIndex({ index: findNearestWeekIndex(toLocalDate(date)) });
-  }
+  const firstWeekIndex = selectedDate >= today ? 0 : getWeekIndex(selectedDate, lastWeekEnd);
+  const lastWeekIndex = Math.max(firstWeekIndex, getWeekIndex(notebookRange.start, lastWeekEnd));
 
   return (
     <ListLayout
@@ -73,9 +73,9 @@ function WeekList({ notebookRange, initialDate, today }: WeekListProps): ReactEl
         <DateTimeTrigger
           mode="date"
           title={t('bloodPressure.notebook.goToDate')}
-          value={parseLocalDate(initialDate)}
+          value={parseLocalDate(selectedDate)}
           maximumDate={parseLocalDate(notebookRange.end)}
-          onChange={scrollToDate}
+          onChange={(date) => setSelectedDate(toLocalDate(date))}
         >
           {(openPicker) => (
             <IconButton
@@ -88,11 +88,27 @@ function WeekList({ notebookRange, initialDate, today }: WeekListProps): ReactEl
       }
       footer={<AddReadingButton target={{ date: today }} />}
     >
+      {firstWeekIndex > 0 && (
+        <View className="flex-row flex-wrap gap-x-2 px-4">
+          <BadgeButton
+            icon={ChevronUp}
+            color="accent"
+            label={t('bloodPressure.notebook.nextWeek')}
+            onPress={() => setSelectedDate(getWeekRange(firstWeekIndex - 1, lastWeekEnd).start)}
+          />
+          <BadgeButton
+            icon={ChevronsUp}
+            color="accent"
+            label={t('bloodPressure.notebook.thisWeek')}
+            onPress={() => setSelectedDate(today)}
+          />
+        </View>
+      )}
       <FlashList
-        ref={listRef}
-        data={range(maxWeekIndex + 1)}
+        key={firstWeekIndex}
+        data={range(firstWeekIndex, lastWeekIndex + 1)}
         keyExtractor={String}
-        initialScrollIndex={findNearestWeekIndex(initialDate)}
+
         renderItem={({ item: weekIndex }) => (
           <NotebookWeek week={getWeekRange(weekIndex, lastWeekEnd)} lastDate={notebookRange.end} />
         )}

@@ -42,7 +42,7 @@ export function WeightSheet({ subject, onClosed }: WeightSheetProps): ReactEleme
       hasUnsavedChanges={isDirty}
       footer={<Button label={t('common.save')} onPress={() => void submitForm()} />}
     >
-      <WeightInput form={form} />
+      <WeightInput form={form} selectTextOnFocus={isEditing} />
       {!isEditing && <LastWeightHint date={subject.date} />}
       <Divider />
       <MeasurementTimeField

@@ -14,9 +14,9 @@ export function ListeningPanel({ transcript }: { transcript: string }): ReactEle
   return (
     <View className="gap-3">
       <View className="items-center gap-2 rounded-[20px] bg-accent/10 p-4">
-        <View className="size-18 items-center justify-center">
-          <Skeleton variant="pulse" className="absolute size-18 rounded-full bg-accent/25" />
-          <View className="size-13 items-center justify-center rounded-full bg-accent">
+        <View className="size-18">
+          <Skeleton variant="pulse" className="size-18 rounded-full bg-accent/25" />
+          <View className="absolute inset-2.5 items-center justify-center rounded-full bg-accent">
             <Icon icon={Mic} color="accent-foreground" size={26} />
           </View>
         </View>

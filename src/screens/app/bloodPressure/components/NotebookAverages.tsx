@@ -39,17 +39,10 @@ export function NotebookAverages({ readings }: { readings: BpReading[] }): React
   const { t } = useTranslation();
   const averages = computePeriodAverages(readings);
   return (
-    <View className="gap-2">
-      <GridRow
-        className="-mx-2 rounded-2xl bg-fill px-2"
-        heading={
-          <Text className="text-sm font-semibold">{t('bloodPressure.notebook.average')}</Text>
-        }
-        renderCell={(period) => <AverageCell period={period} average={averages[period]} />}
-      />
-      <Text variant="secondary" className="text-center">
-        {t('bloodPressure.notebook.method')}
-      </Text>
-    </View>
+    <GridRow
+      className="-mx-2 rounded-2xl bg-fill px-2"
+      heading={<Text className="text-sm font-semibold">{t('bloodPressure.notebook.average')}</Text>}
+      renderCell={(period) => <AverageCell period={period} average={averages[period]} />}
+    />
   );
 }

@@ -1,8 +1,9 @@
 import Activity from 'lucide-react-native/icons/activity';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { computeMeanPressure } from '@/domain/bloodPressure';
 import type { LocalDate } from '@/domain/localDate';
@@ -57,15 +58,17 @@ export function NotebookCell({ date, period, readings, onPress }: NotebookCellPr
       role="button"
       aria-label={t('common.labelAndValue', { label, value: spokenValue })}
       onPress={onPress}
-      className="min-h-17 justify-center py-2.5 active:opacity-60"
+      className="min-h-17 justify-center py-2.5 pr-2 active:opacity-60"
     >
-      <Text variant="heading">{formatPressure(mean)}</Text>
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
+        <Text variant="heading">{formatPressure(mean)}</Text>
+        {hasNote && <Icon icon={MessageSquareText} color="muted" size={16} />}
+      </View>
       {mean.pulse !== null && <Text variant="secondary">{formatPulse(mean)}</Text>}
       {countText !== null && <Text variant="secondary">{countText}</Text>}
       {isIrregular && (
         <IconLabel icon={Activity} color="pulse" label={t('bloodPressure.irregular')} />
       )}
-      {hasNote && <IconLabel icon={StickyNote} label={t('bloodPressure.form.note')} />}
     </Pressable>
   );
 }

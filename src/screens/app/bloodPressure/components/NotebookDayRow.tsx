@@ -84,7 +84,7 @@ export function NotebookDayRow({ date, entries }: NotebookDayRowProps): ReactEle
           })}
           onPress={openDay}
           className={cn(
-            '-mt-2.5 min-h-12 flex-row items-center active:opacity-60',
+            '-mt-2.5 min-h-12 flex-row items-center py-2 active:opacity-60',
             !isLargeText && 'ml-[27%]',
           )}
         >

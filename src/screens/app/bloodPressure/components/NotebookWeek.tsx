@@ -22,20 +22,27 @@ interface WeekTableProps {
 }
 
 function WeekTable({ dates, entries }: WeekTableProps): ReactElement {
-  const hasColumns = !useIsLargeText();
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
-    <Card className="gap-0 pt-1 pb-3">
-      {hasColumns && (
-        <GridRow className="py-3" renderCell={(period) => <PeriodLabel period={period} />} />
+    <Card className="gap-0 pt-2 pb-3">
+      {!isLargeText && (
+        <GridRow
+          className="pt-1.5 pb-2.5"
+          renderCell={(period) => <PeriodLabel period={period} />}
+        />
       )}
+      <NotebookAverages readings={listCountedReadings(entries)} />
       {dates.map((date, index) => (
         // An index key lets FlashList reuse the rows when it recycles the week.
         <Fragment key={index}>
-          {(hasColumns || index > 0) && <Divider />}
           <NotebookDayRow date={date} entries={entries.filter((entry) => entry.date === date)} />
+          <Divider />
         </Fragment>
       ))}
-      <NotebookAverages readings={listCountedReadings(entries)} />
+      <Text variant="secondary" className="pt-3 text-center">
+        {t('bloodPressure.notebook.method')}
+      </Text>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { Input } from 'heroui-native/input';
 import { cn } from 'heroui-native/utils';
-import type { ReactElement, RefCallback } from 'react';
+import { useState, type ReactElement, type RefCallback } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
@@ -33,8 +33,15 @@ export function PressureInput({
     field: { ref, value },
     fieldState,
   } = useController({ control: form.control, name });
+  // Selecting in an empty field can take effect after the first digit, which the second replaces.
+  const [hadTextBeforeFocus, setHadTextBeforeFocus] = useState(value !== '');
   const label = t(`bloodPressure.form.labels.${name}`);
   const hint = t(`bloodPressure.form.hints.${name}`);
+
+  function leaveField(): void {
+    setHadTextBeforeFocus(form.getValues(name) !== '');
+    validateFilledNumbers(form);
+  }
 
   function attachInput(input: TextInput | null): void {
     ref(input);
@@ -52,10 +59,10 @@ export function PressureInput({
         accessibilityHint={hint}
         value={value}
         onChangeText={onChangeText}
-        onBlur={() => validateFilledNumbers(form)}
+        onBlur={leaveField}
         isInvalid={fieldState.invalid}
         autoFocus={autoFocus}
-        selectTextOnFocus
+        selectTextOnFocus={hadTextBeforeFocus}
         keyboardType="number-pad"
         returnKeyType="done"
         maxFontSizeMultiplier={MAX_FONT_SCALE}

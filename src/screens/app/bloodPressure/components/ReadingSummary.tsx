@@ -6,7 +6,7 @@ import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import { getMeasurementDateTime } from '@/domain/measurementTime';
 import type { BpReading } from '@/domain/records';
-import { formatRelativeDateTime } from '@/i18n/formatDate';
+import { formatRelativeDate, formatTime } from '@/i18n/formatDate';
 import { formatPressure } from '@/i18n/formatNumber';
 import { useToday } from '@/stores/clock.store';
 import { formatPulse } from '../formatReading';
@@ -15,23 +15,25 @@ import { formatPulse } from '../formatReading';
 export function ReadingSummary({ reading }: { reading: BpReading }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const { date, time } = getMeasurementDateTime(reading);
   return (
-    <View className="gap-1">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="max-w-full flex-row flex-wrap items-baseline gap-x-1">
           <Text variant="figure">{formatPressure(reading)}</Text>
-          <Text className="text-muted">{t('common.units.mmHg')}</Text>
+          <Text variant="secondary">{t('common.units.mmHg')}</Text>
         </View>
-        {reading.pulse !== null && <Text className="font-semibold">{formatPulse(reading)}</Text>}
+        <View className="max-w-full">
+          {reading.pulse !== null && <Text className="font-semibold">{formatPulse(reading)}</Text>}
+          {date !== today && <Text variant="secondary">{formatRelativeDate(date, today)}</Text>}
+          <Text variant="secondary">{formatTime(time)}</Text>
+        </View>
       </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
-        <Text variant="secondary" className="shrink">
-          {formatRelativeDateTime(getMeasurementDateTime(reading), today)}
-        </Text>
-        {reading.irregularPulse && (
+      {reading.irregularPulse && (
+        <View className="items-start">
           <Badge icon={Activity} label={t('bloodPressure.irregularPulse')} />
-        )}
-      </View>
+        </View>
+      )}
     </View>
   );
 }

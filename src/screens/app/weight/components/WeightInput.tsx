@@ -16,7 +16,12 @@ import type { WeightForm } from '../weightForm';
 
 const MAX_FONT_SCALE = 1.1;
 
-export function WeightInput({ form }: { form: WeightForm }): ReactElement {
+interface WeightInputProps {
+  form: WeightForm;
+  selectTextOnFocus: boolean;
+}
+
+export function WeightInput({ form, selectTextOnFocus }: WeightInputProps): ReactElement {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange },
@@ -32,7 +37,7 @@ export function WeightInput({ form }: { form: WeightForm }): ReactElement {
           value={value}
           onChangeText={onChange}
           isInvalid={fieldState.invalid}
-          selectTextOnFocus
+          selectTextOnFocus={selectTextOnFocus}
           keyboardType="decimal-pad"
           returnKeyType="done"
           maxFontSizeMultiplier={MAX_FONT_SCALE}

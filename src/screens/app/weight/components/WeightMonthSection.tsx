@@ -1,9 +1,7 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '@/components/Icon';
 import { ListCard, ListRow } from '@/components/List';
 import { formatSource } from '@/components/measurements/formatSource';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -20,15 +18,13 @@ function WeightRow({ entry, onPress }: { entry: WeightEntry; onPress: () => void
   const { date, time } = getMeasurementDateTime(entry);
   return (
     <ListRow
-      leading={entry.hidden && <Icon icon={EyeOff} color="muted" />}
       title={formatDate(date, 'weekdayMonthDay')}
       description={joinDetails(
         entry.hidden && t('bloodPressure.measurement.hidden'),
-        formatTime(time),
-        entry.source === 'health' && formatSource(entry),
+        entry.source === 'health' ? formatSource(entry) : formatTime(time),
       )}
       trailing={
-        <Text variant="strong" className={cn(entry.hidden && 'text-muted')}>
+        <Text variant="strong" className={cn(entry.hidden && 'text-muted line-through')}>
           {formatWeight(entry.kg)}
         </Text>
       }

@@ -133,7 +133,7 @@ export const settings = {
   erasure: {
     message:
       'Your records and reminders will be erased from this phone. Everything in your account comes back when you sign in.',
-    loss: 'Not in your account yet, and lost if you continue:',
+    loss: 'You will lose what has not reached your account yet:',
     records_one: '• {{count}} unsynced record',
     records_other: '• {{count}} unsynced records',
     meals_one: '• {{count}} unsaved meal or meal photo',
@@ -149,7 +149,7 @@ export const settings = {
   deleteAccount: {
     title: 'Delete account',
     heading: 'This erases everything',
-    message: 'The account {{email}} will be deleted at once, with your profile and all of these:',
+    message: 'The account {{email}} will be deleted at once, with your profile and these records.',
     counts: {
       bpReading: 'Blood pressure readings',
       meal: 'Meals and their photos',

@@ -41,7 +41,8 @@ export const sync = {
   reasons: {
     clock:
       'Your phone’s clock was ahead when this was saved. Check its date and time, then try again.',
-    futureTime: 'Its time is in the future. Check your phone’s date and time.',
+    futureTime:
+      'Its time is in the future. Check your phone’s date and time, then correct the record, or discard it and enter it again.',
     date: 'Its date is not valid.',
     pressure: 'The pressure is out of range, or systolic does not exceed diastolic.',
     pulse: 'The pulse is out of range.',

@@ -1,10 +1,15 @@
 import { range } from 'es-toolkit/math';
+import { findDraft } from '@/stores/mealQueue.store';
 import { getRecords, saveRecords } from '@/stores/record.store';
 import { useSessionStore } from '@/stores/session.store';
-import { buildReading } from '@test/support/builders';
+import { buildMeal, buildReading } from '@test/support/builders';
+import { startAppWithMedications } from '@test/support/medicationApp';
 import { failWritesAfter, listStoredValues } from '@test/support/storageFaults';
 import { startTestApp } from '@test/support/testApp';
+import { createDraft } from '../meals/mealDraft.service';
+import { updateReminders } from '../reminders/reminderUpdate';
 import { requestSync } from '../sync/sync.service';
+import { expireSession } from './session.service';
 
 const OTHER_EMAIL = 'other@example.com';
 
@@ -54,6 +59,34 @@ describe('after a 401', () => {
 
     expect(getRecords('bpReading').listAll()).toEqual([]);
     expect(listRecordTypes(session)).toEqual(['profile']);
+  });
+
+  it('keeps the reminders', async () => {
+    const app = await startAppWithMedications('2027-01-09T07:30:00Z', { A: {} });
+    expireSession();
+
+    app.restartApp();
+    await updateReminders();
+
+    expect(app.notifier.scheduled).not.toEqual([]);
+  });
+
+  it('cancels the reminders when another account signs in', async () => {
+    const app = await startAppWithMedications('2027-01-09T07:30:00Z', { A: {} });
+    expireSession();
+
+    await app.signIn(OTHER_EMAIL);
+
+    expect(app.notifier.scheduled).toEqual([]);
+  });
+
+  it('shows no meal draft to another account', async () => {
+    const app = await startExpiredApp();
+    const mealId = await createDraft(buildMeal(), 'file:///meal.jpg');
+
+    await app.signIn(OTHER_EMAIL);
+
+    expect(findDraft(mealId)).toBeNull();
   });
 
   it('clears the image caches and shared files for another account', async () => {

@@ -1,9 +1,11 @@
 import { range } from 'es-toolkit/math';
 import { getRecords, saveRecords } from '@/stores/record.store';
 import { useSessionStore } from '@/stores/session.store';
-import { buildReading } from '@test/support/builders';
+import { buildMeal, buildReading } from '@test/support/builders';
+import { startAppWithMedications } from '@test/support/medicationApp';
 import { failWritesAfter, listStoredValues } from '@test/support/storageFaults';
 import { startTestApp } from '@test/support/testApp';
+import { createDraft } from '../meals/mealDraft.service';
 import { requestSync } from '../sync/sync.service';
 import { countUnsyncedData, deleteAccount, signOut } from './signOut.service';
 import { readStoredToken } from './storedToken';
@@ -51,6 +53,15 @@ describe('signOut', () => {
     expect(fileSharer.deleteSharedFiles).toHaveBeenCalled();
   });
 
+  it('cancels the reminders', async () => {
+    const { notifier } = await startAppWithMedications('2027-01-09T07:30:00Z', { A: {} });
+    expect(notifier.scheduled).not.toEqual([]);
+
+    await signOut();
+
+    expect(notifier.scheduled).toEqual([]);
+  });
+
   it('stores nothing from a sync that is in progress', async () => {
     const app = await startAppWithReading();
     const fullPage = app.session.store.pullPage(0);
@@ -90,6 +101,14 @@ it('counts waiting and rejected records as unsynced', async () => {
   saveRecords('bpReading', [buildReading(), buildReading()]);
 
   expect(countUnsyncedData().recordCount).toBe(3);
+});
+
+it('counts an unsaved meal photo as unsynced', async () => {
+  await startAppWithReading();
+
+  await createDraft(buildMeal(), 'file:///meal.jpg');
+
+  expect(countUnsyncedData().mealCount).toBe(1);
 });
 
 describe('deleteAccount', () => {

@@ -3,17 +3,20 @@ import { deleteAccount as deleteServerAccount, revokeSession } from '@/api/gener
 import { reportError } from '@/platform/dependencies';
 import { useDeviceAccountStore, useSessionStore } from '@/stores/session.store';
 import { useSyncStore } from '@/stores/sync.store';
+import { countUnsyncedMeals } from '../meals/mealQueue.service';
 import { eraseSignedOutAccount } from './accountCleanup';
 import { closeAccount } from './accountLifecycle';
 
 interface UnsyncedCounts {
   recordCount: number;
+  /** Unsaved meals, and saved meals whose photo is not uploaded. */
+  mealCount: number;
 }
 
 /** Counts what exists only on this phone, and so is lost by a sign-out. */
 export function countUnsyncedData(): UnsyncedCounts {
   const { pendingCount, rejectedChanges } = useSyncStore.getState();
-  return { recordCount: pendingCount + rejectedChanges.length };
+  return { recordCount: pendingCount + rejectedChanges.length, mealCount: countUnsyncedMeals() };
 }
 
 /** The first write commits the sign-out. If a later step fails, the next launch completes it. */

@@ -7,7 +7,10 @@ import Mic from 'lucide-react-native/icons/mic';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ListCard } from '@/components/List';
 import { StackLayout } from '@/layouts/Stack.layout';
+import { DeleteAccountRow } from './components/DeleteAccountRow';
+import { ExportRow } from './components/ExportRow';
 import { TopicCard } from './components/TopicCard';
 
 const TOPICS = [
@@ -38,6 +41,10 @@ export function PrivacyScreen(): ReactElement {
           message={t(`settings.privacy.${name}.message`)}
         />
       ))}
+      <ListCard>
+        <ExportRow />
+        <DeleteAccountRow />
+      </ListCard>
     </StackLayout>
   );
 }

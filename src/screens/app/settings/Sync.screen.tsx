@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
 import { toLocalDate } from '@/domain/localDate';
 import { toClockTime } from '@/domain/localTime';
 import { formatRelativeDateTime } from '@/i18n/formatDate';
@@ -29,28 +29,32 @@ export function SyncScreen(): ReactElement {
   const { icon, color, title, message } = useSyncSummary();
   const { isSyncing, rejectedChanges } = useSyncStore();
   const { lastSyncedAt } = useSyncHistoryStore();
+
+  if (rejectedChanges.length > 0) {
+    return (
+      <StackLayout title={t('sync.title')}>
+        <Notice icon={icon} color={color} title={title} message={message} />
+        {rejectedChanges.map((rejected) => (
+          <RejectedChangeCard key={serializeRecordKey(rejected.change)} {...rejected} />
+        ))}
+      </StackLayout>
+    );
+  }
   return (
     <StackLayout
       title={t('sync.title')}
       footer={
-        rejectedChanges.length === 0 && (
-          <Button
-            label={t('sync.syncNow')}
-            isDisabled={!isOnline}
-            isLoading={isSyncing}
-            onPress={() => void requestSync()}
-          />
-        )
+        <Button
+          label={t('sync.syncNow')}
+          isDisabled={!isOnline}
+          isLoading={isSyncing}
+          onPress={() => void requestSync()}
+        />
       }
     >
-      <Card>
-        <EmptyState icon={icon} color={color} title={title} message={message} className="py-4">
-          {lastSyncedAt !== null && <LastSyncBadge syncedAt={new Date(lastSyncedAt)} />}
-        </EmptyState>
-      </Card>
-      {rejectedChanges.map((rejected) => (
-        <RejectedChangeCard key={serializeRecordKey(rejected.change)} {...rejected} />
-      ))}
+      <EmptyState icon={icon} color={color} title={title} message={message} className="grow">
+        {lastSyncedAt !== null && <LastSyncBadge syncedAt={new Date(lastSyncedAt)} />}
+      </EmptyState>
     </StackLayout>
   );
 }

@@ -10,10 +10,10 @@ import type { RecordReader } from '@/stores/database/recordReader';
 /** By the last segment of the rejected field's path. */
 const REASONS: Record<string, keyof typeof sync.reasons> = {
   updatedAt: 'clock',
-  createdAt: 'clock',
-  disclaimerAcceptedAt: 'clock',
-  savedAt: 'clock',
-  loggedAt: 'clock',
+  createdAt: 'futureTime',
+  disclaimerAcceptedAt: 'futureTime',
+  savedAt: 'futureTime',
+  loggedAt: 'futureTime',
   measuredAt: 'futureTime',
   eatenAt: 'futureTime',
   birthDate: 'date',

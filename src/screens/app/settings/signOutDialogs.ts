@@ -7,9 +7,10 @@ import { useSessionStore } from '@/stores/session.store';
 function describeLoss(): string | null {
   if (useSessionStore.getState().startupFailure) return i18n.t('settings.erasure.unknownLoss');
 
-  const { recordCount } = countUnsyncedData();
+  const { recordCount, mealCount } = countUnsyncedData();
   const lines = [
     recordCount > 0 && i18n.t('settings.erasure.records', { count: recordCount }),
+    mealCount > 0 && i18n.t('settings.erasure.meals', { count: mealCount }),
   ].filter(Boolean);
   return lines.length > 0 ? [i18n.t('settings.erasure.loss'), ...lines].join('\n') : null;
 }

@@ -2,7 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { EmptyState } from '@/components/EmptyState';
 import { useDeviceAccountStore, useSessionStore } from '@/stores/session.store';
 import { showRemoveDataDialog } from '../signOutDialogs';
 
@@ -13,18 +13,18 @@ export function ExpiredSessionNotice(): ReactElement | null {
   const { token } = useSessionStore();
   if (!account || token) return null;
   return (
-    <Notice
+    <EmptyState
       icon={KeyRound}
       title={t('settings.expiredSession.title')}
       message={t('settings.expiredSession.message', { email: account.email })}
+      className="px-7"
     >
       <Button
-        variant="tertiary"
+        variant="ghost"
         size="md"
         label={t('settings.removeData.action')}
         onPress={showRemoveDataDialog}
-        className="grow"
       />
-    </Notice>
+    </EmptyState>
   );
 }

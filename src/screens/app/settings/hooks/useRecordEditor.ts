@@ -12,6 +12,12 @@ export function useRecordEditor({ type, id, data }: Change): (() => void) | null
       return () => navigation.navigate('Reading', { readingId: id });
     case 'weightEntry':
       return () => navigation.navigate('WeightHistory');
+    case 'meal':
+      return () => navigation.navigate('EditMeal', { meal: { id, ...data }, isNew: false });
+    case 'medication':
+      return () => navigation.navigate('MedicationDetail', { medicationId: id });
+    case 'medicationSchedule':
+      return () => navigation.navigate('MedicationDetail', { medicationId: data.medicationId });
     default:
       return null;
   }

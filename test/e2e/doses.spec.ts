@@ -107,7 +107,7 @@ test('adherence follows the correction of a missed dose and its undo', async ({
 
   await pressButton(page, 'Calendar');
   await pickDateTime(page, getPastDate(10));
-  await pressButton(page, 'Taken: Amlodipine');
+  await pressButton(page, 'Taken: Amlodipine · Morning');
   await expectAdherence('100%');
 
   await pressButton(page, /^Amlodipine.*Taken/);
@@ -123,7 +123,7 @@ test('a tap on a dose notification shows the checklist', async ({ page, session 
 
   await respondToNextNotification(page, 'Time for your medicine', 'Open');
 
-  await expect(getButton(page, 'Taken: Amlodipine')).toBeInViewport();
+  await expect(getButton(page, 'Taken: Amlodipine · Morning')).toBeInViewport();
 });
 
 test('a tap on a measuring reminder opens the reading form', async ({ page, session }) => {

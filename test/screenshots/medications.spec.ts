@@ -92,10 +92,10 @@ test('The dose checklist', async ({ page, session }) => {
   await page.clock.setSystemTime(`${DATE}T08:04Z`);
   await openApp(page, session);
   await captureChecklist(page, 'doses-due');
-  await pressButton(page, 'Taken: Amlodipine 5 mg');
-  await pressButton(page, `Skipped: ${LONG_NAME}`);
+  await pressButton(page, 'Taken: Amlodipine 5 mg · Morning');
+  await pressButton(page, `Skipped: ${LONG_NAME} · Morning`);
   await pressButton(page, 'Log a dose: Acetaminophen 500 mg');
-  await pressButton(page, 'Snooze 15 min: Metformin 500 mg');
+  await pressButton(page, 'Snooze 15 min: Metformin 500 mg · Morning');
   await captureChecklist(page, 'doses-snoozed');
   await setPhoneTime(page, `${DATE}T12:00Z`);
   await captureChecklist(page, 'doses-missed');

@@ -103,7 +103,7 @@ function applyAction({ action, name, regimen }: Step) {
   actions[action]();
 }
 
-/** Runs random histories of edits, taps, elapsed time and travel, with `checkStep` around each action. */
+/** Runs random histories of edits, taps and time zones, with `checkStep` around each action. */
 function checkEveryStep(checkStep: StepCheck) {
   const property = fc.asyncProperty(
     historyArbitrary,

@@ -17,6 +17,8 @@ export function DrugSearchScreen(): ReactElement {
   const [text, setText] = useState('');
   const search = useCatalogueSearch(text, fetchDrugs);
   const typedName = normalizeText(text);
+  const isTypingOnlyOption =
+    search.status === 'offline' || (search.status === 'loaded' && search.items.length === 0);
 
   function selectDrug(drug: Drug): void {
     navigation.navigate('AddMedication', {
@@ -47,7 +49,7 @@ export function DrugSearchScreen(): ReactElement {
       footer={
         typedName !== '' && (
           <Button
-            variant="secondary"
+            variant={isTypingOnlyOption ? 'primary' : 'secondary'}
             label={t('medications.search.useName')}
             onPress={selectTypedName}
           />

@@ -11,6 +11,7 @@ import { hasScheduledDoses } from '@/domain/schedules';
 import { TabLayout } from '@/layouts/Tab.layout';
 import { usePrescriptions } from '@/stores/medicationRecords';
 import { ReminderNotice } from '../doses/components/ReminderNotice';
+import { useReminderProblem } from '../doses/hooks/useReminderProblem';
 import { AdherenceCard } from './components/AdherenceCard';
 import { ExactAlarmHint } from './components/ExactAlarmHint';
 import { MedicationList } from './components/MedicationList';
@@ -21,6 +22,8 @@ export function MedicationsScreen(): ReactElement {
   const prescriptions = usePrescriptions();
   const [stopped, active] = partition(prescriptions, ({ schedule }) => schedule.stopped);
   const needsReminders = prescriptions.some(hasScheduledDoses);
+  const isPermissionDenied = useReminderProblem() === 'denied';
+  const reminderNotice = (needsReminders || isPermissionDenied) && <ReminderNotice />;
   const title = t('common.tabs.Medications');
   const addButton = (
     <Button
@@ -34,6 +37,7 @@ export function MedicationsScreen(): ReactElement {
   if (prescriptions.length === 0) {
     return (
       <TabLayout title={title}>
+        {reminderNotice}
         <EmptyState
           icon={Pill}
           color="medication"
@@ -48,7 +52,7 @@ export function MedicationsScreen(): ReactElement {
   }
   return (
     <TabLayout title={title}>
-      {needsReminders && <ReminderNotice />}
+      {reminderNotice}
       {needsReminders && <ExactAlarmHint />}
       <AdherenceCard medications={prescriptions.map(({ medication }) => medication)} />
       <MedicationList prescriptions={active} />

@@ -33,6 +33,12 @@ it.each<[keyof MedicationFormInput, unknown]>([
   expect(parseInput({ [field]: value }).error?.issues).toMatchObject([{ path: [field] }]);
 });
 
+it('reports missing timings together with a missing dose', () => {
+  const { error } = parseInput({ dose: '', timings: [] });
+
+  expect(error?.issues).toMatchObject([{ path: ['dose'] }, { path: ['timings'] }]);
+});
+
 it('drops the other timings of an as-needed medication', () => {
   const { data } = parseInput({ frequency: 'asNeeded', timings: ['morning'] });
 

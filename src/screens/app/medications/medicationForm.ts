@@ -55,6 +55,8 @@ export const medicationFormSchema = z
     startDate: shape.startDate,
   })
   .refine(({ frequency, timings }) => frequency === 'asNeeded' || timings.length > 0, {
+    // By default, zod skips a refinement while another field is invalid.
+    when: () => true,
     path: ['timings'],
     error: i18n.t('medications.form.timingRequired'),
   })

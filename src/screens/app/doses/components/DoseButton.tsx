@@ -5,12 +5,12 @@ import { useSave } from '@/hooks/useSave';
 
 interface DoseButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'icon' | 'isDisabled'> {
   /** Tells screen readers which of several equal buttons this is. */
-  medicationName: string;
+  doseLabel: string;
   write: () => void;
 }
 
 export function DoseButton({
-  medicationName,
+  doseLabel,
   write,
   variant = 'tertiary',
   ...button
@@ -22,9 +22,9 @@ export function DoseButton({
       {...button}
       size="md"
       variant={variant}
-      accessibilityLabel={t('common.labelAndValue', { label: button.label, value: medicationName })}
+      accessibilityLabel={t('common.labelAndValue', { label: button.label, value: doseLabel })}
       onPress={() => runSave(write)}
-      className="grow px-2.5"
+      className="grow px-2"
     />
   );
 }

@@ -14,7 +14,7 @@ it('shows a dose taken after midnight under "Last night"', async () => {
     A: { frequency: 'weekly', ...buildTimings({ bedtime: '23:00' }) },
   });
 
-  await pressControl('Taken: A');
+  await pressControl('Taken: A · Bedtime');
 
   expect(screen.getByTestId('dose-checklist')).toHaveTextContent(
     /Last night · 11:00 PM.*Taken 12:20 AM/,
@@ -23,7 +23,7 @@ it('shows a dose taken after midnight under "Last night"', async () => {
 
 it('leaves a skipped dose skipped when the rest of its group is taken', async () => {
   await openToday('2027-01-08T08:00Z', { A: {}, B: {}, C: {} });
-  await pressControl('Skipped: A');
+  await pressControl('Skipped: A · Morning');
 
   await pressControl('All taken');
 
@@ -42,18 +42,18 @@ it('undoes "All taken" in one tap', async () => {
 it('shows when a snoozed dose will alert', async () => {
   await openToday('2027-01-08T08:02:30Z', { A: {} });
 
-  await pressControl('Snooze 15 min: A');
+  await pressControl('Snooze 15 min: A · Morning');
 
   expect(screen.getByText('1 tablet · Snoozed until 8:17 AM')).toBeOnTheScreen();
 });
 
 it('offers the snooze again after it is undone', async () => {
   await openToday('2027-01-08T08:00Z', { A: {} });
-  await pressControl('Snooze 15 min: A');
+  await pressControl('Snooze 15 min: A · Morning');
 
   await pressControl('Undo');
 
-  expect(screen.getByRole('button', { name: 'Snooze 15 min: A' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Snooze 15 min: A · Morning' })).toBeEnabled();
 });
 
 it('logs an as-needed dose on a past date at the chosen time', async () => {

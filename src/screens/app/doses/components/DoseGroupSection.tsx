@@ -59,8 +59,8 @@ export function DoseGroupSection({
       title={joinDetails(
         isLastNight ? t('doses.lastNight') : formatTimings(timings),
         formatTime(toClockTime(scheduledFor)),
-        isDue && t('doses.dueNow'),
       )}
+      status={isDue ? t('doses.dueNow') : undefined}
       // Keeps its height without the button, so that no other button moves under the finger.
       action={doses.length > 1 && <View className="min-h-12">{hasGroupButton && groupButton}</View>}
     >

@@ -7,22 +7,36 @@ import { Text } from '@/components/Text';
 interface DoseSectionProps {
   icon: LucideIcon;
   title: string;
+  status?: string;
   /** Shown after the title. */
   action?: ReactNode;
   children: ReactNode;
 }
 
-export function DoseSection({ icon, title, action, children }: DoseSectionProps): ReactElement {
+export function DoseSection({
+  icon,
+  title,
+  status,
+  action,
+  children,
+}: DoseSectionProps): ReactElement {
   return (
-    <View className="gap-3 px-4 py-3">
+    <View className="gap-2 px-4 py-3.5">
       <View className="flex-row flex-wrap items-center gap-2">
         <Icon icon={icon} color="muted" size={18} />
-        <Text variant="secondary" role="heading" className="shrink grow basis-28 font-medium">
-          {title}
-        </Text>
+        <View className="shrink grow basis-28 flex-row flex-wrap gap-x-2">
+          <Text variant="secondary" role="heading" className="shrink font-medium">
+            {title}
+          </Text>
+          {status !== undefined && (
+            <Text variant="secondary" className="font-semibold text-accent">
+              {status}
+            </Text>
+          )}
+        </View>
         {action}
       </View>
-      {children}
+      <View className="gap-4">{children}</View>
     </View>
   );
 }

@@ -56,7 +56,7 @@ export function LoggedDoseRow({ name, log }: { name: string; log: DoseLog }): Re
       </Pressable>
       {isExpanded && (
         <DoseButton
-          medicationName={name}
+          doseLabel={name}
           icon={Undo2}
           label={t('common.undo')}
           write={() => undoDoseLogs([log.id])}

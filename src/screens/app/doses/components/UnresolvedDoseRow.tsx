@@ -9,7 +9,7 @@ import { getAlertInstant, isSnoozed } from '@/domain/snoozes';
 import { useSave } from '@/hooks/useSave';
 import { useShowToast } from '@/hooks/useShowToast';
 import { formatTime } from '@/i18n/formatDate';
-import { formatDose } from '@/i18n/formatSchedule';
+import { formatDose, formatTimings } from '@/i18n/formatSchedule';
 import { joinDetails } from '@/i18n/joinDetails';
 import { logDoses, snoozeDoses, undoSnooze } from '@/services/dose.service';
 import { useNow } from '@/stores/clock.store';
@@ -17,6 +17,10 @@ import { useSnoozeStore } from '@/stores/reminder.store';
 import { useReminderProblem } from '../hooks/useReminderProblem';
 import { DoseButton } from './DoseButton';
 import { DoseSummary } from './DoseSummary';
+
+function formatDoseLabel({ medication, timing }: ScheduledDose): string {
+  return joinDetails(medication.name, formatTimings([timing]));
+}
 
 /** Stays in place once used, so that a repeated tap does not land on Skipped. */
 function SnoozeButton({
@@ -40,7 +44,7 @@ function SnoozeButton({
 
   return (
     <DoseButton
-      medicationName={dose.medication.name}
+      doseLabel={formatDoseLabel(dose)}
       label={t('doses.snooze')}
       isDisabled={isDisabled}
       write={snoozeDose}
@@ -81,13 +85,13 @@ export function UnresolvedDoseRow({ dose, isPrimary }: UnresolvedDoseRowProps): 
       </DoseSummary>
       <View className="flex-row flex-wrap gap-2">
         <DoseButton
-          medicationName={name}
+          doseLabel={formatDoseLabel(dose)}
           variant={isPrimary ? 'primary' : 'secondary'}
           label={t('doses.states.taken')}
           write={() => logDoses([id], 'taken')}
         />
         <DoseButton
-          medicationName={name}
+          doseLabel={formatDoseLabel(dose)}
           label={t('doses.states.skipped')}
           write={() => logDoses([id], 'skipped')}
         />

@@ -40,7 +40,9 @@ export function ArcGauge({ ratio }: { ratio: number | null }): ReactElement {
         </Svg>
       </View>
       <View className="absolute inset-0 items-center justify-center pt-3">
-        <Text variant="title">{ratio === null ? MISSING_VALUE : formatPercent(ratio)}</Text>
+        <Text variant="title" maxFontSizeMultiplier={1.1}>
+          {ratio === null ? MISSING_VALUE : formatPercent(ratio)}
+        </Text>
       </View>
     </View>
   );

@@ -11,7 +11,7 @@ import { formatDoseUnit } from '@/i18n/formatSchedule';
 import { locale } from '@/i18n/locale';
 import type { MedicationFormControl } from '../medicationForm';
 
-const COMMON_UNITS = ['tablet', 'capsule', 'mg', 'mL'] as const;
+const COMMON_UNITS = ['tablet', 'capsule', 'mg'] as const;
 const UNIT_CHOICES = [...COMMON_UNITS, 'other'] as const;
 
 type UnitChoice = (typeof UNIT_CHOICES)[number];

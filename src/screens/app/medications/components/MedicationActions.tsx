@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleStop from 'lucide-react-native/icons/circle-stop';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -62,7 +62,7 @@ export function MedicationActions({ prescription }: { prescription: Prescription
         />
       ) : (
         <ListRow
-          leading={<IconTile icon={CircleStop} />}
+          leading={<IconTile icon={CirclePause} />}
           title={t('medications.detail.stop')}
           onPress={confirmStop}
         />

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Pill from 'lucide-react-native/icons/pill';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { TextField } from '@/components/form/TextField';
+import { IconTile } from '@/components/IconTile';
+import { ListCard, ListRow } from '@/components/List';
 import { Text } from '@/components/Text';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSaveOnce } from '@/hooks/useSave';
@@ -14,7 +15,9 @@ import type { MedicationValues } from '@/services/medication.service';
 import { requestReminderPermission } from '@/services/reminders/reminderPreferences.service';
 import { medicationFormSchema, type MedicationFormInput } from '../medicationForm';
 import { DoseFields } from './DoseFields';
+import { NameFields } from './NameFields';
 import { ScheduleFields } from './ScheduleFields';
+import { ScheduleRecap } from './ScheduleRecap';
 import { StartFields } from './StartFields';
 
 interface MedicationFormProps {
@@ -55,27 +58,28 @@ export function MedicationForm({
     <StackLayout
       title={t(`medications.form.titles.${mode}`)}
       exit={mode === 'add' ? 'back' : 'close'}
-      footer={<Button label={t('common.save')} onPress={() => void submitForm()} />}
+      footer={
+        <>
+          {hasScheduleFields && <ScheduleRecap control={control} />}
+          <Button label={t('common.save')} onPress={() => void submitForm()} />
+        </>
+      }
     >
-      <Card className="gap-4">
-        <TextField
-          control={control}
-          name="name"
-          label={t('medications.form.name')}
-          hint={mode === 'add' ? undefined : t('medications.form.nameEditHint')}
-          autoCorrect={false}
-          returnKeyType="done"
-        />
-        {defaultValues.brandName !== '' && (
-          <TextField
-            control={control}
-            name="brandName"
-            label={t('medications.form.brandName')}
-            autoCorrect={false}
-            returnKeyType="done"
+      {mode === 'add' && defaultValues.drugCode !== null ? (
+        <ListCard>
+          <ListRow
+            leading={<IconTile icon={Pill} color="medication" />}
+            title={defaultValues.name}
+            description={defaultValues.brandName || undefined}
           />
-        )}
-      </Card>
+        </ListCard>
+      ) : (
+        <NameFields
+          control={control}
+          defaultValues={defaultValues}
+          hint={mode === 'add' ? undefined : t('medications.form.nameEditHint')}
+        />
+      )}
       {mode === 'edit' && (
         <Text variant="secondary" className="px-4">
           {t('medications.form.editHint')}

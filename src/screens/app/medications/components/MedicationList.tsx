@@ -6,6 +6,7 @@ import { zTiming } from '@/api/generated/zod.gen';
 import { PressableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import type { Prescription } from '@/domain/schedules';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { MedicationSummary } from './MedicationSummary';
 
 function getFirstTimingIndex({ schedule }: Prescription): number {
@@ -19,6 +20,7 @@ export function MedicationList({
   prescriptions: Prescription[];
 }): ReactElement[] {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   return sortBy(prescriptions, [getFirstTimingIndex]).map(({ medication, schedule }) => (
     <PressableCard
       key={medication.id}
@@ -26,7 +28,7 @@ export function MedicationList({
       className="flex-row items-center"
     >
       <MedicationSummary medication={medication} schedule={schedule} />
-      <Icon icon={ChevronRight} color="muted" />
+      {!isLargeText && <Icon icon={ChevronRight} color="muted" />}
     </PressableCard>
   ));
 }

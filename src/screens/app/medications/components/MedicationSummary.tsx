@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CircleStop from 'lucide-react-native/icons/circle-stop';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ function ScheduleBadges({ schedule }: { schedule: MedicationSchedule }): ReactEl
   const today = useToday();
   if (schedule.stopped) {
     const date = formatShortDate(schedule.effectiveDate, today);
-    return <Badge icon={CircleStop} color="muted" label={t('medications.stoppedOn', { date })} />;
+    return <Badge icon={CirclePause} color="muted" label={t('medications.stoppedOn', { date })} />;
   }
   return (
     <>

@@ -35,6 +35,7 @@ function TimingRow({ control, timing, isSelected, onToggle }: TimingRowProps): R
         className="min-h-12 max-w-full grow flex-row items-center gap-3 active:opacity-60"
       >
         <Checkbox
+          role="none"
           aria-hidden
           tabIndex={-1}
           variant="secondary"

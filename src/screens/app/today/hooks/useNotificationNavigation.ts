@@ -51,5 +51,10 @@ export function useNotificationNavigation(
     clearTarget();
   }, [isChecklistRequested, isFocused, checklistY]);
 
-  return { scrollRef, onChecklistLayout: ({ nativeEvent }) => setChecklistY(nativeEvent.layout.y) };
+  /** A hidden screen reports an empty layout. Scrolling then waits for the next one. */
+  function onChecklistLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setChecklistY(layout.height > 0 ? layout.y : null);
+  }
+
+  return { scrollRef, onChecklistLayout };
 }

@@ -19,7 +19,7 @@ export function saveMeal(meal: Meal): void {
   saveRecords('meal', [meal]);
 }
 
-/** Deletes a meal or discards a draft. When the deletion syncs, the server deletes the photo. */
+/** When the deletion syncs, the server deletes the photo too. */
 export function deleteMeal(mealId: string): void {
   deleteRecords('meal', [mealId]);
 }

@@ -4,6 +4,7 @@ import { getMealDateTime, RECENT_DAY_COUNT } from '@/domain/meals';
 import { getDependencies } from '@/platform/dependencies';
 import { findDraft, useMealQueueStore, type LocalPhoto } from '@/stores/mealQueue.store';
 import { getDatabase, getRecords } from '@/stores/record.store';
+import { getAccountId } from './mealPhoto.service';
 
 const MAX_CACHED_PHOTO_COUNT = 200;
 
@@ -41,7 +42,7 @@ async function deletePhotos(accountId: string, mealIds: string[]): Promise<void>
   for (const mealId of mealIds) await photoStore.deletePhoto({ accountId, mealId });
 }
 
-async function deleteObsoletePhotos(accountId: string): Promise<void> {
+async function deleteObsoletePhotos(): Promise<void> {
   const [obsoletePhotos, localPhotos] = partition(
     useMealQueueStore.getState().localPhotos,
     (photo) => isMealDeleted(photo.mealId) || isPhotoExpired(photo),
@@ -50,17 +51,18 @@ async function deleteObsoletePhotos(accountId: string): Promise<void> {
 
   useMealQueueStore.setState({ localPhotos });
   const obsoleteIds = obsoletePhotos.map(({ mealId }) => mealId);
-  await deletePhotos(accountId, obsoleteIds);
+  await deletePhotos(getAccountId(), obsoleteIds);
 }
 
 /** Brings drafts, photos and image caches in line with the meal records, whoever changed them. */
-export async function reconcileMeals(accountId: string): Promise<void> {
+export async function reconcileMeals(): Promise<void> {
   removeFinishedDrafts();
-  await Promise.all([clearStaleImageCaches(), deleteObsoletePhotos(accountId)]);
+  await Promise.all([clearStaleImageCaches(), deleteObsoletePhotos()]);
 }
 
 /** Deletes the files that the last process left behind between a file operation and its record. */
-export async function deleteOrphanPhotos(accountId: string): Promise<void> {
+export async function deleteOrphanPhotos(): Promise<void> {
+  const accountId = getAccountId();
   const recordedIds = useMealQueueStore.getState().localPhotos.map(({ mealId }) => mealId);
   const storedIds = await getDependencies().photoStore.listMealIds(accountId);
   await deletePhotos(accountId, difference(storedIds, recordedIds));

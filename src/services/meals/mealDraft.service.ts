@@ -1,10 +1,11 @@
 import type { MealDraft } from '@/domain/mealDrafts';
 import type { MealContext } from '@/domain/meals';
 import type { Meal } from '@/domain/records';
-import { getDependencies } from '@/platform/dependencies';
+import { getDependencies, reportError } from '@/platform/dependencies';
 import { pickPhoto, recoverPickedPhoto } from '@/platform/photos/photoPicker';
 import { findDraft, replaceDraft, useMealQueueStore } from '@/stores/mealQueue.store';
-import { createMeal } from './meal.service';
+import { createMeal, deleteMeal } from './meal.service';
+import { reconcileMeals } from './mealCleanup.service';
 import { runMealWorker } from './mealEstimate.service';
 import { getAccountId } from './mealPhoto.service';
 
@@ -43,6 +44,12 @@ export async function recoverPickerDraft(): Promise<void> {
 export function updateDraftMeal(mealId: string, updateMeal: (meal: Meal) => Meal): void {
   const draft = findDraft(mealId);
   if (draft) replaceDraft({ ...draft, meal: updateMeal(draft.meal) });
+}
+
+export function discardDraft(mealId: string): void {
+  deleteMeal(mealId);
+  // Deleting a meal that was never saved changes no record, so no subscriber runs.
+  reconcileMeals().catch(reportError);
 }
 
 /** Gives up on the estimate: one that arrives later is ignored. */

@@ -7,7 +7,10 @@ import { subscribeToRecords } from '@/stores/record.store';
 import { deleteOrphanPhotos, reconcileMeals } from './mealCleanup.service';
 import { recoverPickerDraft, retryUnansweredEstimates } from './mealDraft.service';
 import { startMealWorker } from './mealEstimate.service';
-import { getAccountId } from './mealPhoto.service';
+
+function runReconciliation(): void {
+  reconcileMeals().catch(reportError);
+}
 
 function resumeDrafts(): void {
   retryUnansweredEstimates();
@@ -16,13 +19,7 @@ function resumeDrafts(): void {
 
 /** Uploads, estimates and cleans up for the open account until the returned function is called. */
 export function startMealQueue(): () => void {
-  const accountId = getAccountId();
-
-  function runReconciliation(): void {
-    reconcileMeals(accountId).catch(reportError);
-  }
-
-  deleteOrphanPhotos(accountId).catch(reportError);
+  deleteOrphanPhotos().catch(reportError);
   runReconciliation();
   const stopFunctions = [
     startMealWorker(),

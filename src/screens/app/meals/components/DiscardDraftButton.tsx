@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { showDialog } from '@/components/Dialog';
 import { IconButton } from '@/components/IconButton';
 import { useSaveOnce } from '@/hooks/useSave';
-import { deleteMeal } from '@/services/meals/meal.service';
+import { discardDraft } from '@/services/meals/mealDraft.service';
 
 interface DiscardDraftButtonProps {
   mealId: string;
@@ -15,15 +15,17 @@ export function DiscardDraftButton({ mealId, onDiscarded }: DiscardDraftButtonPr
   const { t } = useTranslation();
   const runSave = useSaveOnce();
 
-  function discardDraft(): void {
-    if (runSave(() => deleteMeal(mealId))) onDiscarded();
+  function discardAndLeave(): void {
+    if (runSave(() => discardDraft(mealId))) onDiscarded();
   }
 
   function confirmDiscard(): void {
     showDialog({
       title: t('meals.draft.discardTitle'),
       message: t('meals.draft.discardMessage'),
-      actions: [{ label: t('common.discard.confirm'), variant: 'danger', onPress: discardDraft }],
+      actions: [
+        { label: t('common.discard.confirm'), variant: 'danger', onPress: discardAndLeave },
+      ],
     });
   }
 

@@ -4,10 +4,15 @@ import { computeSum } from './statistics';
 
 const SALT_G_PER_SODIUM_MG = 2.54 / 1000;
 
-export type Nutrients = Pick<
-  Dish,
-  'saltG' | 'potassiumMg' | 'energyKcal' | 'proteinG' | 'fatG' | 'carbG'
->;
+export const OPTIONAL_NUTRIENTS = [
+  'potassiumMg',
+  'energyKcal',
+  'proteinG',
+  'fatG',
+  'carbG',
+] as const;
+
+export type Nutrients = Pick<Dish, 'saltG' | (typeof OPTIONAL_NUTRIENTS)[number]>;
 
 /** A nutrient is null when no dish has a value for it. */
 export function computeNutrientTotals(dishes: readonly Nutrients[]): Nutrients {

@@ -8,6 +8,7 @@ import {
   selectOption,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { getGraph, openGraph } from './support/graphs';
 import { drawMealPhoto } from './support/mealPhoto';
 import {
   addPhotoMeal,
@@ -61,9 +62,8 @@ test(
   async ({ page, session }) => {
     const [photoPath] = await Promise.all([waitForPhotoUpload(page), addPhotoMeal(page)]);
     await pressButton(page, 'Save meal');
-    await openTab(page, 'Graphs');
-    await selectOption(page, 'Salt');
-    await expect(getText(page, 'No records in this period')).toBeHidden();
+    await openGraph(page, 'Salt');
+    await expect(getGraph(page)).toContainText('2.4 g');
     expect(await fetchStatus(session, photoPath)).toBe(200);
 
     await openTab(page, 'Today');
@@ -71,8 +71,8 @@ test(
     await pressButton(page, 'Delete meal');
     await pressButton(page, 'Delete');
 
-    await openTab(page, 'Graphs');
-    await expect(getText(page, 'No records in this period')).toBeVisible();
+    await openGraph(page, 'Salt');
+    await expect(getGraph(page)).toContainText('No records in this period');
     await expect.poll(() => fetchStatus(session, photoPath)).toBe(404);
   },
 );

@@ -31,6 +31,11 @@ test('saved meals', async ({ page, demoSession }) => {
   await captureScreen(page, 'meal-list');
   await pressButton(page, /^Dinner/);
   await captureScreen(page, 'meal-detail');
+  await getButton(page, /Food table/)
+    .first()
+    .click();
+  await captureScreen(page, 'meal-detail-dish');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Delete meal');
   await captureScreen(page, 'meal-delete');
 });

@@ -19,7 +19,7 @@ export const meals = {
   },
   camera: {
     title: 'Camera',
-    hint: 'Fit the whole meal in, with its sauces.',
+    hint: 'Show the whole meal and its sauces.',
     shutter: 'Shutter',
     flashOn: 'Flash on',
     flashOff: 'Flash off',
@@ -62,8 +62,6 @@ export const meals = {
     checkTitle: 'Check your meal',
     enterTitle: 'Enter your meal',
     editTitle: 'Edit meal',
-    time: 'Time',
-    futureTime: 'The time cannot be later than now',
     addDish: 'Add dish',
     tooManyDishes: 'A meal can have at most {{count}} dishes.',
     findDish: 'Find a food',
@@ -81,7 +79,7 @@ export const meals = {
     deleted: 'This meal was deleted',
   },
   nutrients: {
-    saltSuffix: ' salt',
+    saltSuffix: 'salt',
     grams: 'Weight',
     salt: 'Salt',
     sodium: 'Sodium',

@@ -26,7 +26,7 @@ export function FoodSheet({ food, onClosed }: FoodSheetProps): ReactElement {
       title={food.name}
       footer={<Button label={t('meals.dish.add')} onPress={() => closeWithResult(dish)} />}
     >
-      <NutrientSummary nutrients={dish} className="rounded-none p-0" />
+      <NutrientSummary nutrients={dish} />
       {dish.clamped && <ClampNote />}
       <PortionControl dish={dish} onChange={setDish} />
       <FoodPortionList

@@ -1,13 +1,15 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Dish } from '@/api/generated/types.gen';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { showDialog } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
-import { ListCard, ListRow } from '@/components/List';
+import { ListCard } from '@/components/List';
 import { Text } from '@/components/Text';
 import { getMealDateTime } from '@/domain/meals';
 import { computeNutrientTotals } from '@/domain/nutrition';
@@ -22,12 +24,14 @@ import { useRecords } from '@/stores/record.store';
 import { DishRow } from './components/DishRow';
 import { MealBanner } from './components/MealPhoto';
 import { NutrientSummary } from './components/NutrientSummary';
+import { DishDetailSheet } from './DishDetail.sheet';
 
 function MealDetail({ meal }: { meal: Meal }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runSave = useSaveOnce();
   const today = useToday();
+  const [openDish, setOpenDish] = useState<Dish | null>(null);
   const totals = computeNutrientTotals(meal.dishes);
 
   function deleteAndLeave(): void {
@@ -58,21 +62,24 @@ function MealDetail({ meal }: { meal: Meal }): ReactElement {
         />
       }
     >
-      {meal.hasPhoto && <MealBanner meal={meal} size="md" />}
-      <NutrientSummary nutrients={totals} />
+      <MealBanner meal={meal} className={meal.hasPhoto ? 'h-52' : 'h-28'} />
+      <Card className="gap-1">
+        <Text className="font-medium text-muted">
+          {formatRelativeDateTime(getMealDateTime(meal), today)}
+        </Text>
+        <NutrientSummary nutrients={totals} />
+      </Card>
       <ListCard>
         {meal.dishes.map((dish) => (
-          <DishRow key={dish.id} dish={dish} dishes={meal.dishes} />
+          <DishRow
+            key={dish.id}
+            dish={dish}
+            dishes={meal.dishes}
+            onPress={() => setOpenDish(dish)}
+          />
         ))}
       </ListCard>
-      <ListCard>
-        <ListRow
-          title={t('meals.editor.time')}
-          trailing={
-            <Text className="shrink">{formatRelativeDateTime(getMealDateTime(meal), today)}</Text>
-          }
-        />
-      </ListCard>
+      {openDish && <DishDetailSheet dish={openDish} onClosed={() => setOpenDish(null)} />}
     </StackLayout>
   );
 }

@@ -13,21 +13,14 @@ import { parseDecimal } from '@/domain/decimal';
 import { getMaxAmount, roundAmounts, type DishAmounts, type DishValues } from '@/domain/dishes';
 import { convertSaltToSodium, convertSodiumToSalt } from '@/domain/nutrition';
 import { i18n } from '@/i18n';
-import { formatInputNumber, formatQuantity, type Unit } from '@/i18n/formatNumber';
+import { formatInputNumber, formatQuantity } from '@/i18n/formatNumber';
 import { locale } from '@/i18n/locale';
+import { OPTIONAL_AMOUNT_UNITS } from './formatMeal';
 
 /** What the number in the salt field stands for: salt in g, or sodium in mg. */
 export const SALT_MEASURES = ['salt', 'sodium'] as const;
 export type SaltMeasure = (typeof SALT_MEASURES)[number];
 
-export const OPTIONAL_AMOUNT_UNITS = {
-  grams: 'g',
-  potassiumMg: 'mg',
-  energyKcal: 'kcal',
-  proteinG: 'g',
-  fatG: 'g',
-  carbG: 'g',
-} as const satisfies Record<string, Unit>;
 export type OptionalAmount = keyof typeof OPTIONAL_AMOUNT_UNITS;
 
 const MAX_SALT_G = getMaxAmount('saltG');
@@ -82,7 +75,7 @@ export const dishFormSchema = z
     saltG: fields.salt,
   }));
 
-export type AmountTexts = Record<OptionalAmount | 'salt', string>;
+type AmountTexts = Record<OptionalAmount | 'salt', string>;
 export type DishFormInput = z.input<typeof dishFormSchema>;
 
 /** Returns grams of salt, or null when `text` is invalid as `measure`. */

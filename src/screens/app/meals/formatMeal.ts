@@ -2,8 +2,17 @@ import type { Dish, DishSource } from '@/api/generated/types.gen';
 import type { PortionScale } from '@/domain/dishes';
 import type { Meal } from '@/domain/records';
 import { i18n } from '@/i18n';
-import { formatNumber, formatQuantity } from '@/i18n/formatNumber';
+import { formatNumber, formatQuantity, type Unit } from '@/i18n/formatNumber';
 import { joinDetails } from '@/i18n/joinDetails';
+
+export const OPTIONAL_AMOUNT_UNITS = {
+  grams: 'g',
+  potassiumMg: 'mg',
+  energyKcal: 'kcal',
+  proteinG: 'g',
+  fatG: 'g',
+  carbG: 'g',
+} as const satisfies Record<string, Unit>;
 
 export const PORTION_KEYS = {
   0.5: 'half',

@@ -6,7 +6,8 @@ import { Button } from '@/components/Button';
 import { FieldRow } from '@/components/form/FieldRow';
 import { NumberField, TextField } from '@/components/form/TextField';
 import { Text } from '@/components/Text';
-import { OPTIONAL_AMOUNT_UNITS, type OptionalAmount } from '../dishForm';
+import type { OptionalAmount } from '../dishForm';
+import { OPTIONAL_AMOUNT_UNITS } from '../formatMeal';
 import type { DishForm } from '../hooks/useDishForm';
 import { SaltField } from './SaltField';
 

@@ -5,7 +5,8 @@ import { ListCard } from '@/components/List';
 import { MAX_DISH_COUNT } from '@/domain/meals';
 import { useShowToast } from '@/hooks/useShowToast';
 import { DishSheet } from '../Dish.sheet';
-import { EditableDishRow } from './DishRow';
+import { DishRow } from './DishRow';
+import { PortionControl } from './PortionControl';
 
 interface DishListEditorProps {
   dishes: Dish[];
@@ -48,13 +49,9 @@ export function DishListEditor({ dishes, onUpdate }: DishListEditorProps): React
       {dishes.length > 0 && (
         <ListCard>
           {dishes.map((dish) => (
-            <EditableDishRow
-              key={dish.id}
-              dish={dish}
-              dishes={dishes}
-              onPress={() => setOpenDish(dish)}
-              onChange={replaceDish}
-            />
+            <DishRow key={dish.id} dish={dish} dishes={dishes} onPress={() => setOpenDish(dish)}>
+              <PortionControl dish={dish} onChange={replaceDish} />
+            </DishRow>
           ))}
         </ListCard>
       )}

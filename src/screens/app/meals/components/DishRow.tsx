@@ -1,6 +1,6 @@
 import { cn } from 'heroui-native/utils';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { Dish } from '@/api/generated/types.gen';
@@ -13,14 +13,14 @@ import { formatPercent, formatSalt } from '@/i18n/formatNumber';
 import { joinDetails } from '@/i18n/joinDetails';
 import { formatPortion, getSourceKey } from '../formatMeal';
 import { ClampNote } from './DishNotes';
-import { PortionControl } from './PortionControl';
-
-const ROW_CLASS_NAME = 'gap-2.5 px-4 py-3';
 
 interface DishRowProps {
   dish: Dish;
   /** All the dishes of the meal. */
   dishes: Dish[];
+  onPress: () => void;
+  /** Controls under the dish. */
+  children?: ReactNode;
 }
 
 function DishSummary({ dish }: { dish: Dish }): ReactElement {
@@ -39,7 +39,7 @@ function DishSummary({ dish }: { dish: Dish }): ReactElement {
   );
 }
 
-function SaltShare({ dish, dishes }: DishRowProps): ReactElement | null {
+function SaltShare({ dish, dishes }: Pick<DishRowProps, 'dish' | 'dishes'>): ReactElement | null {
   const { t } = useTranslation();
   const totalSaltG = computeNutrientTotals(dishes).saltG;
   if (dishes.length === 1 || totalSaltG === 0) return null;
@@ -56,29 +56,9 @@ function SaltShare({ dish, dishes }: DishRowProps): ReactElement | null {
   );
 }
 
-export function DishRow({ dish, dishes }: DishRowProps): ReactElement {
+export function DishRow({ dish, dishes, onPress, children }: DishRowProps): ReactElement {
   return (
-    <View className={ROW_CLASS_NAME}>
-      <DishSummary dish={dish} />
-      <SaltShare dish={dish} dishes={dishes} />
-      {dish.clamped && <ClampNote />}
-    </View>
-  );
-}
-
-interface EditableDishRowProps extends DishRowProps {
-  onPress: () => void;
-  onChange: (dish: Dish) => void;
-}
-
-export function EditableDishRow({
-  dish,
-  dishes,
-  onPress,
-  onChange,
-}: EditableDishRowProps): ReactElement {
-  return (
-    <View className={ROW_CLASS_NAME}>
+    <View className="gap-2 px-4 py-3">
       <Pressable
         role="button"
         onPress={() => onPress()}
@@ -91,7 +71,7 @@ export function EditableDishRow({
       </Pressable>
       <SaltShare dish={dish} dishes={dishes} />
       {dish.clamped && <ClampNote />}
-      <PortionControl dish={dish} onChange={onChange} />
+      {children}
     </View>
   );
 }

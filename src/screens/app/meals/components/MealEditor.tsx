@@ -15,7 +15,7 @@ import { DiscardDraftButton } from './DiscardDraftButton';
 import { DishFields } from './DishFields';
 import { DishListEditor } from './DishListEditor';
 import { MealBanner } from './MealPhoto';
-import { MealTimeRow } from './MealTimeRow';
+import { MealTimeCard } from './MealTimeCard';
 import { NutrientSummary } from './NutrientSummary';
 import { SlotControl } from './SlotControl';
 
@@ -53,10 +53,12 @@ export function MealEditor({ title, isDraft = false, ...options }: MealEditorPro
         </View>
       }
     >
-      {meal.hasPhoto && <MealBanner meal={meal} size="sm" />}
+      {meal.hasPhoto && <MealBanner meal={meal} className="h-38" />}
       <SlotControl value={meal.slot} onChange={(slot) => setFields({ slot })} />
       {meal.dishes.length > 0 ? (
-        <NutrientSummary nutrients={computeNutrientTotals(meal.dishes)} />
+        <Card>
+          <NutrientSummary nutrients={computeNutrientTotals(meal.dishes)} />
+        </Card>
       ) : (
         <>
           <ListCard>
@@ -64,7 +66,7 @@ export function MealEditor({ title, isDraft = false, ...options }: MealEditorPro
               leading={<IconTile icon={Search} />}
               title={t('meals.editor.findDish')}
               description={t('meals.editor.findDishHint')}
-              onPress={editor.findDish}
+              onPress={editor.addDish}
             />
           </ListCard>
           <Card className="gap-4">
@@ -73,7 +75,7 @@ export function MealEditor({ title, isDraft = false, ...options }: MealEditorPro
         </>
       )}
       <DishListEditor dishes={meal.dishes} onUpdate={editor.updateDishes} />
-      <MealTimeRow value={meal} onChange={setFields} />
+      <MealTimeCard value={meal} onChange={setFields} />
     </StackLayout>
   );
 }

@@ -19,7 +19,6 @@ import {
 import { useIsOnline } from '@/stores/network.store';
 
 const SLOT_ICONS = { breakfast: Coffee, lunch: Sandwich, dinner: Soup, snack: Apple };
-const BANNER_HEIGHTS = { sm: 'h-40', md: 'h-56', lg: 'h-72' };
 
 /** Covers its parent once the photo has loaded; until then the parent's icon shows. */
 function PhotoLayer({ mealId, label }: { mealId: string; label: string }): ReactElement | null {
@@ -53,22 +52,19 @@ export function MealThumbnail({ meal }: { meal: Meal }): ReactElement {
 
 interface MealBannerProps {
   meal: Meal;
-  size: keyof typeof BANNER_HEIGHTS;
+  /** Sets the height. */
+  className: string;
   /** Drawn over the photo. */
   children?: ReactNode;
 }
 
-export function MealBanner({ meal, size, children }: MealBannerProps): ReactElement {
+export function MealBanner({ meal, className, children }: MealBannerProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View
-      className={cn(
-        'items-center justify-center overflow-hidden rounded-3xl bg-fill',
-        BANNER_HEIGHTS[size],
-      )}
-    >
-      <Icon icon={SLOT_ICONS[meal.slot]} color="muted" size={40} />
-      <PhotoLayer mealId={meal.id} label={t('meals.photo')} />
+    <View className={cn('items-center justify-center overflow-hidden rounded-3xl', className)}>
+      <View className="absolute inset-0 bg-salt opacity-15" />
+      <Icon icon={SLOT_ICONS[meal.slot]} color="salt" size={48} />
+      {meal.hasPhoto && <PhotoLayer mealId={meal.id} label={t('meals.photo')} />}
       {children}
     </View>
   );

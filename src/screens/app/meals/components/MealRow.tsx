@@ -9,6 +9,7 @@ import { computeNutrientTotals } from '@/domain/nutrition';
 import type { Meal } from '@/domain/records';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatSalt } from '@/i18n/formatNumber';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { MealThumbnail } from './MealPhoto';
 
 interface MealRowProps {
@@ -22,6 +23,7 @@ interface MealRowProps {
 
 export function MealRow({ meal, isDraft = false, onPress, children }: MealRowProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   return (
     <Pressable
       role="button"
@@ -29,8 +31,8 @@ export function MealRow({ meal, isDraft = false, onPress, children }: MealRowPro
       className={cn(LIST_ROW_CLASS_NAME, 'active:bg-fill')}
     >
       {!isLargeText && <MealThumbnail meal={meal} />}
-      <View className={cn('flex-1 gap-x-3 py-1', !isLargeText && 'flex-row items-center')}>
-        <View className={cn(!isLargeText && 'flex-1')}>{children}</View>
+      <View className={cn('flex-1 gap-x-3 py-1', !isNarrow && 'flex-row items-center')}>
+        <View className={cn(!isNarrow && 'flex-1')}>{children}</View>
         {!isDraft && (
           <Text variant="strong">{formatSalt(computeNutrientTotals(meal.dishes).saltG)}</Text>
         )}

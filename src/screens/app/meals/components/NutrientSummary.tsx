@@ -3,47 +3,47 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
-import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import type { Nutrients } from '@/domain/nutrition';
+import { OPTIONAL_NUTRIENTS, type Nutrients } from '@/domain/nutrition';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatQuantity, formatSalt, MISSING_VALUE } from '@/i18n/formatNumber';
-import { OPTIONAL_AMOUNT_UNITS } from '../dishForm';
+import { OPTIONAL_AMOUNT_UNITS } from '../formatMeal';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 
-const OTHER_NUTRIENTS = ['potassiumMg', 'energyKcal', 'proteinG', 'fatG', 'carbG'] as const;
-
-interface NutrientSummaryProps {
-  nutrients: Nutrients;
-  className?: string;
-}
-
-export function NutrientSummary({ nutrients, className }: NutrientSummaryProps): ReactElement {
+export function NutrientSummary({ nutrients }: { nutrients: Nutrients }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
+  // One row of five figures, then three columns, then one figure a line.
+  const figureClassName = cn(
+    isNarrow && 'w-1/3',
+    isLargeText && 'w-full flex-row flex-wrap items-baseline gap-x-2',
+  );
   return (
-    <Card className={cn('gap-2', className)}>
+    <View className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="figure" aria-live="polite" className="shrink">
-          {formatSalt(nutrients.saltG)}
+          {formatSalt(nutrients.saltG)}{' '}
           <Text variant="strong" className="font-normal tracking-normal text-muted">
             {t('meals.nutrients.saltSuffix')}
           </Text>
         </Text>
         <Badge color="muted" label={t('common.estimate')} />
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
-        {OTHER_NUTRIENTS.map((name) => {
+      <View className={cn('flex-row flex-wrap gap-y-2', !isNarrow && 'justify-between gap-x-1')}>
+        {OPTIONAL_NUTRIENTS.map((name) => {
           const value = nutrients[name];
+          const unit = OPTIONAL_AMOUNT_UNITS[name];
           return (
-            <View key={name} accessible>
+            <View key={name} accessible className={figureClassName}>
               <Text className="font-semibold">
-                {value === null
-                  ? MISSING_VALUE
-                  : formatQuantity(value, OPTIONAL_AMOUNT_UNITS[name])}
+                {value === null ? MISSING_VALUE : formatQuantity(value, unit)}
               </Text>
               <Text variant="secondary">{t(`meals.nutrients.${name}`)}</Text>
             </View>
           );
         })}
       </View>
-    </Card>
+    </View>
   );
 }

@@ -32,7 +32,8 @@ export function PendingDraft({ draft }: { draft: MealDraft }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runSave = useSave();
-  const { title, hint } = describeDraft(draft, useIsOnline());
+  const isOnline = useIsOnline();
+  const { title, hint } = describeDraft(draft, isOnline);
   const hasFailed = draft.status === 'failed';
 
   return (
@@ -44,29 +45,30 @@ export function PendingDraft({ draft }: { draft: MealDraft }): ReactElement {
       }
       footer={
         <>
+          {!hasFailed && (
+            <Button
+              variant={isOnline ? 'tertiary' : 'primary'}
+              label={t('meals.draft.checkLater')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
           <Button
             variant={hasFailed ? 'primary' : 'tertiary'}
             label={t('meals.enterManually')}
             onPress={() => runSave(() => startManualEntry(draft))}
           />
-          {hasFailed ? (
+          {hasFailed && (
             <Button
               variant="tertiary"
               label={t('common.tryAgain')}
               onPress={() => runSave(() => retryEstimate(draft))}
             />
-          ) : (
-            <Button
-              variant="secondary"
-              label={t('meals.draft.checkLater')}
-              onPress={() => navigation.goBack()}
-            />
           )}
         </>
       }
     >
-      <MealBanner meal={draft.meal} size="lg">
-        <View className="absolute inset-0 items-center justify-center bg-black/30 p-4">
+      <MealBanner meal={draft.meal} className="min-h-52 grow">
+        <View className="absolute inset-0 items-center justify-center bg-black/20 p-4">
           <View className="max-w-full rounded-3xl bg-surface px-5 py-3">
             <DraftStatus draft={draft} />
           </View>

@@ -34,7 +34,7 @@ export function RecentMeals({ slot, onSelect }: RecentMealsProps): ReactElement 
       <ListCard>
         {meals.slice(0, rowCount).map((meal) => (
           <MealRow key={meal.id} meal={meal} onPress={() => onSelect(meal)}>
-            <Text className="font-semibold" numberOfLines={2}>
+            <Text className="font-semibold" numberOfLines={3}>
               {formatDishNames(meal)}
             </Text>
             <Text variant="secondary">

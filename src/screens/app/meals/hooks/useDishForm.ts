@@ -4,6 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { Dish } from '@/api/generated/types.gen';
 import { parseDecimal } from '@/domain/decimal';
 import { scaleAmounts, type DishValues } from '@/domain/dishes';
+import { OPTIONAL_NUTRIENTS } from '@/domain/nutrition';
 import { locale } from '@/i18n/locale';
 import {
   dishFormSchema,
@@ -12,7 +13,7 @@ import {
   type DishFormInput,
 } from '../dishForm';
 
-const NUTRIENT_FIELDS = ['salt', 'potassiumMg', 'energyKcal', 'proteinG', 'fatG', 'carbG'] as const;
+const NUTRIENT_FIELDS = ['salt', ...OPTIONAL_NUTRIENTS] as const;
 
 export type DishForm = UseFormReturn<DishFormInput, unknown, DishValues>;
 
@@ -25,10 +26,10 @@ function linkNutrientsToWeight(form: DishForm, dish: Dish): () => void {
       // Only typing has the type `change`; `setValue` has none.
       if (type !== 'change') return;
       typedFields.add(name);
-      const grams = parseDecimal(values.grams, locale);
       if (name !== 'grams' || !dish.grams) return;
 
-      const amounts = scaleAmounts(dish, (grams ?? dish.grams) / dish.grams);
+      const grams = parseDecimal(values.grams, locale) ?? dish.grams;
+      const amounts = scaleAmounts(dish, grams / dish.grams);
       const texts = formatAmountTexts(amounts, values.saltMeasure);
       for (const field of NUTRIENT_FIELDS) {
         if (!typedFields.has(field)) form.setValue(field, texts[field], { shouldValidate: true });

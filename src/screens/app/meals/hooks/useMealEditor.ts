@@ -26,7 +26,6 @@ interface MealEditorActions {
   /** The empty dish row that a meal without dishes shows. */
   firstDishForm: DishForm;
   updateDishes: (mapDishes: (dishes: Dish[]) => Dish[]) => void;
-  findDish: () => void;
   addDish: () => void;
   submitMeal: () => void;
   leaveEditor: () => void;
@@ -61,21 +60,21 @@ export function useMealEditor({
     void firstDishForm.handleSubmit((values) => onValid(buildManualDish(generateId(), values)))();
   }
 
-  /** A name typed in the empty dish row becomes the search text. */
-  function findDish(): void {
+  /** A name typed in the empty dish row, without its salt, becomes the search text. */
+  function openDishSearch(): void {
     pickDish(firstDishForm.getValues('name'), appendDish);
   }
 
   function addDish(): void {
     if (meal.dishes.length >= MAX_DISH_COUNT) {
       showToast(t('meals.editor.tooManyDishes', { count: MAX_DISH_COUNT }));
-    } else if (hasTypedFirstDish) {
+    } else if (hasTypedFirstDish && firstDishForm.getValues('salt').trim() !== '') {
       submitFirstDish((dish) => {
         appendDish(dish);
-        findDish();
+        openDishSearch();
       });
     } else {
-      findDish();
+      openDishSearch();
     }
   }
 
@@ -97,5 +96,5 @@ export function useMealEditor({
     else submitFirstDish((dish) => saveAndLeave([dish]));
   }
 
-  return { firstDishForm, updateDishes, findDish, addDish, submitMeal, leaveEditor };
+  return { firstDishForm, updateDishes, addDish, submitMeal, leaveEditor };
 }

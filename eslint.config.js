@@ -2,7 +2,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'bench/**'];
 const UI_LAYERS = ['screens', 'navigation', 'layouts', 'components', 'hooks'];
 
 /** Imports point one way: screens, then services, then stores, then domain. */

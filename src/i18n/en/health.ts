@@ -1,22 +1,22 @@
 export const health = {
   title: 'Health data',
   platforms: { appleHealth: 'Apple Health', healthConnect: 'Health Connect' },
+  monitor: 'Your monitor',
   statuses: {
     disconnected: {
       label: 'Not connected',
       title: 'Get readings without typing',
-      message:
-        'Saltline can import your blood pressure, pulse, weight and steps from {{platform}}.',
+      message: 'Import your blood pressure, pulse, weight and steps from {{platform}}.',
     },
     connected: {
       label: 'Connected',
       title: 'Connected to {{platform}}',
-      message: 'New records arrive each time you open Saltline.',
+      message: 'New readings, weights and steps arrive each time you open Saltline.',
     },
     partlyGranted: {
       label: 'Partly allowed',
       title: 'Some data is not allowed',
-      message: 'Saltline imports only what you allowed. You can allow the rest in {{platform}}.',
+      message: 'You can allow the rest at any time. {{permissionHint}}',
     },
     denied: {
       label: 'Not allowed',
@@ -53,6 +53,7 @@ export const health = {
   },
   actions: {
     connect: 'Connect health data',
+    promptAgain: 'Ask me again',
     import: 'Import now',
     retry: 'Try again',
     openSettings: 'Open {{platform}}',
@@ -62,7 +63,6 @@ export const health = {
   openFailed: 'Could not open {{platform}}. Try again.',
   permissions: {
     title: 'Change permissions',
-    askAgain: 'Ask me for permission again',
     appleHealth: 'In Apple Health, tap your picture, then Apps, then Saltline.',
     healthConnect: 'In Health Connect, tap App permissions, then Saltline.',
     granted: 'Allowed',
@@ -83,7 +83,15 @@ export const health = {
   privacy:
     'Saltline never changes anything in {{platform}}. What it imports is saved in your Saltline account, like the records you type, and is not used for advertising.',
   lastChecked: 'Last checked: {{time}}',
-  lastImport: 'Last import',
+  lastImport: {
+    title: 'Last import',
+    readings_one: 'reading',
+    readings_other: 'readings',
+    weights_one: 'weight',
+    weights_other: 'weights',
+    stepDays_one: 'day of steps',
+    stepDays_other: 'days of steps',
+  },
   result: {
     imported: 'Imported {{items}}',
     nothingNew: 'Nothing new in {{platform}}',

@@ -63,8 +63,11 @@ export async function connectHealthData(): Promise<ImportResult | null> {
 
   const isAvailable = (await healthSource.getAccess()).availability === 'available';
   if (isAvailable) await healthSource.requestAccess();
+  const access = await healthSource.getAccess();
   if (signal.aborted) return null;
 
+  // The access from before the prompt would briefly show as a denial.
+  useHealthStatusStore.setState({ access, hasFailed: false });
   useHealthImportStore.setState({ isEnabled: isAvailable });
   markProfileLinked();
   return importHealthData();

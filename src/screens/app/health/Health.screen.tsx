@@ -10,22 +10,16 @@ import { useHealthPlatform } from '@/hooks/useHealthPlatform';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { ConnectionOptions } from './components/ConnectionOptions';
 import { DataTypeRow } from './components/DataTypeRow';
-import { HealthActionButton } from './components/HealthActionButton';
 import { LastImportCard } from './components/LastImportCard';
 import { StatusCard } from './components/StatusCard';
-import { MAIN_ACTIONS } from './hooks/useHealthAction';
 import { useHealthConnection } from './hooks/useHealthConnection';
 
 export function HealthScreen(): ReactElement {
   const { t } = useTranslation();
   const { platformName } = useHealthPlatform();
   const { status, isEnabled, permissions } = useHealthConnection();
-  const actionName = MAIN_ACTIONS[status];
   return (
-    <StackLayout
-      title={t('health.title')}
-      footer={actionName && <HealthActionButton actionName={actionName} />}
-    >
+    <StackLayout title={t('health.title')}>
       <StatusCard />
       <LastImportCard />
       <SectionHeader title={t('health.dataTypes.title')} />

@@ -14,8 +14,7 @@ export function ConnectionOptions(): ReactElement {
   const { t } = useTranslation();
   const runSave = useSave();
   const { permissionHint } = useHealthPlatform();
-  const { status } = useHealthConnection();
-  const connectAction = useHealthAction('connect');
+  const { permissions } = useHealthConnection();
   const settingsAction = useHealthAction('openSettings');
 
   function confirmDisconnect(): void {
@@ -34,19 +33,14 @@ export function ConnectionOptions(): ReactElement {
 
   return (
     <ListCard>
-      {(status === 'denied' || status === 'partlyGranted') && (
+      {permissions && (
         <ListRow
-          leading={<IconTile icon={connectAction.icon} />}
-          title={t('health.permissions.askAgain')}
-          onPress={connectAction.onPress}
+          leading={<IconTile icon={settingsAction.icon} />}
+          title={t('health.permissions.title')}
+          description={permissionHint}
+          onPress={settingsAction.onPress}
         />
       )}
-      <ListRow
-        leading={<IconTile icon={settingsAction.icon} />}
-        title={t('health.permissions.title')}
-        description={permissionHint}
-        onPress={settingsAction.onPress}
-      />
       <ListRow
         isDestructive
         leading={<IconTile icon={Unlink} color="danger" />}

@@ -1,21 +1,45 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
+import { IconTile } from '@/components/IconTile';
+import { Text } from '@/components/Text';
+import { STATUS_ACTIONS } from '../hooks/useHealthAction';
 import { useHealthConnection } from '../hooks/useHealthConnection';
 import { useImportHistory } from '../hooks/useImportHistory';
+import { DataFlowIllustration } from './DataFlowIllustration';
+import { HealthActionButton } from './HealthActionButton';
 
 export function StatusCard(): ReactElement {
   const { status, icon, color, title, message } = useHealthConnection();
   const { lastCheckedText } = useImportHistory();
+  const actionNames = STATUS_ACTIONS[status];
   return (
-    <Card>
-      <View aria-live="polite">
-        <EmptyState icon={icon} color={color} title={title} message={message} className="px-0 py-2">
-          {status === 'connected' && lastCheckedText !== null && <Badge label={lastCheckedText} />}
-        </EmptyState>
+    <Card className="pt-6">
+      <View className="items-center">
+        {status === 'disconnected' ? (
+          <DataFlowIllustration />
+        ) : (
+          <IconTile icon={icon} color={color} size="xl" />
+        )}
       </View>
+      <View aria-live="polite" className="gap-1.5 py-1">
+        <Text variant="heading" role="heading" className="text-center">
+          {title}
+        </Text>
+        <Text className="text-center text-muted">{message}</Text>
+      </View>
+      {actionNames.map((actionName, index) => (
+        <HealthActionButton
+          key={actionName}
+          actionName={actionName}
+          variant={index === 0 ? 'primary' : 'secondary'}
+        />
+      ))}
+      {actionNames.includes('import') && lastCheckedText !== null && (
+        <Text variant="secondary" className="text-center">
+          {lastCheckedText}
+        </Text>
+      )}
     </Card>
   );
 }

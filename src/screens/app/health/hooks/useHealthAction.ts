@@ -20,6 +20,7 @@ async function openHealthSettings(): Promise<null> {
 
 const ACTIONS = {
   connect: { icon: Link, run: connectHealthData },
+  promptAgain: { icon: Link, run: connectHealthData },
   import: { icon: RefreshCw, run: importHealthData },
   retry: { icon: RefreshCw, run: importHealthData },
   openSettings: { icon: ExternalLink, run: openHealthSettings },
@@ -28,17 +29,17 @@ const ACTIONS = {
 
 export type HealthActionName = keyof typeof ACTIONS;
 
-/** What the user should do next in each status. */
-export const MAIN_ACTIONS: Record<ConnectionStatus, HealthActionName | null> = {
-  disconnected: 'connect',
-  connected: 'import',
-  partlyGranted: 'import',
-  denied: 'openSettings',
-  noData: 'openSettings',
-  failed: 'retry',
-  notInstalled: 'openStore',
-  updateRequired: 'openStore',
-  unsupported: null,
+/** What the user can do in each status, with the main action first. */
+export const STATUS_ACTIONS: Record<ConnectionStatus, HealthActionName[]> = {
+  disconnected: ['connect'],
+  connected: ['import'],
+  partlyGranted: ['openSettings', 'import'],
+  denied: ['openSettings', 'promptAgain'],
+  noData: ['openSettings'],
+  failed: ['retry'],
+  notInstalled: ['openStore'],
+  updateRequired: ['openStore'],
+  unsupported: [],
 };
 
 interface HealthAction {

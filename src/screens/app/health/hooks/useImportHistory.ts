@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import type { ImportCounts } from '@/domain/health/importResult';
 import { toLocalDate } from '@/domain/localDate';
 import { toClockTime } from '@/domain/localTime';
-import { useHealthPlatform } from '@/hooks/useHealthPlatform';
 import { formatRelativeDateTime } from '@/i18n/formatDate';
-import { formatImportCounts } from '@/i18n/formatImportResult';
 import { useToday } from '@/stores/clock.store';
 import { useHealthImportStore } from '@/stores/health.store';
 
 interface ImportHistory {
   lastCheckedText: string | null;
-  lastImport: { timeText: string; lines: string[] } | null;
+  lastImport: { timeText: string; counts: ImportCounts } | null;
 }
 
 export function useImportHistory(): ImportHistory {
   const { t } = useTranslation();
   const today = useToday();
-  const { platformName } = useHealthPlatform();
   const { lastCheckedAt, lastImport } = useHealthImportStore();
 
   function formatInstant(text: string): string {
@@ -31,7 +29,7 @@ export function useImportHistory(): ImportHistory {
       lastCheckedAt && t('health.lastChecked', { time: formatInstant(lastCheckedAt) }),
     lastImport: lastImport && {
       timeText: formatInstant(lastImport.importedAt),
-      lines: formatImportCounts(lastImport.counts, platformName),
+      counts: lastImport.counts,
     },
   };
 }

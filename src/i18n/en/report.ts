@@ -52,8 +52,8 @@ export const report = {
   adherence: 'Dose adherence',
   noDosesDue: 'No doses due in this period',
   dosesTaken: '{{takenCount}} of {{dueCount}} taken',
-  asNeededDoseCount_one: '{{count}} dose taken as needed',
-  asNeededDoseCount_other: '{{count}} doses taken as needed',
+  asNeededDoseCount_one: '{{count}} as-needed dose',
+  asNeededDoseCount_other: '{{count}} as-needed doses',
   regimen: '{{schedule}} ({{timings}})',
   perDose: '{{dose}} per dose,',
 

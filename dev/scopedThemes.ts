@@ -18,12 +18,12 @@ export function enableScopedThemes(): void {
   const colorAliases = rules.flatMap(
     ({ style }) => style.cssText.match(/--color-[\w-]+:[^;]+;/g) ?? [],
   );
-  const sheet = new CSSStyleSheet();
+  const styleElement = document.createElement('style');
   for (const theme of THEME_NAMES) {
     const variables = rules
       .filter((rule) => rule.selectorText.startsWith(`:root:where(.${theme}`))
       .map((rule) => rule.style.cssText);
-    sheet.insertRule(`div.${theme} { ${[...variables, ...colorAliases].join(' ')} }`);
+    styleElement.append(`div.${theme} { ${[...variables, ...colorAliases].join(' ')} }`);
   }
-  document.adoptedStyleSheets.push(sheet);
+  document.head.append(styleElement);
 }

@@ -57,7 +57,7 @@ function Drawing({
       ))}
       <Targets layout={layout} />
       <ChartLabels labels={layout.labels} />
-      <ChartCursor chart={chart} layout={layout} />
+      <ChartCursor key={chart.panels[0].quantity} chart={chart} layout={layout} />
     </View>
   );
 }

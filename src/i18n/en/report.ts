@@ -55,7 +55,6 @@ export const report = {
   asNeededDoseCount_one: '{{count}} as-needed dose',
   asNeededDoseCount_other: '{{count}} as-needed doses',
   regimen: '{{schedule}} ({{timings}})',
-  perDose: '{{dose}} per dose,',
 
   salt: 'Daily salt (estimate)',
   saltCoverage: 'Average, {{days}} logged',

@@ -5,7 +5,7 @@ import type { ReportChange, ReportMedication } from '@/domain/reportMedications'
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/formatDate';
 import { formatNumber, formatPercent, MISSING_VALUE } from '@/i18n/formatNumber';
-import { formatDose, formatSchedule, formatTimings } from '@/i18n/formatSchedule';
+import { formatSchedule, formatTimings } from '@/i18n/formatSchedule';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { Figure } from './figure';
 
@@ -16,16 +16,10 @@ export interface MarkedChanges {
   descriptions: string[];
 }
 
-/** With several doses a day it says "per dose", so that the amount is not read as a daily total. */
-function describeRegimen(schedule: MedicationSchedule): string {
-  const { frequency, timings } = schedule;
-  if (frequency === 'asNeeded') return formatSchedule(schedule);
-  const amount = formatDose(schedule);
-  const dose = timings.length > 1 ? i18n.t('report.perDose', { dose: amount }) : amount;
-  return i18n.t('report.regimen', {
-    schedule: i18n.t(`medications.schedules.${frequency}`, { dose }),
-    timings: formatTimings(timings),
-  });
+function describeRegimen(regimen: MedicationSchedule): string {
+  const schedule = formatSchedule(regimen);
+  if (regimen.frequency === 'asNeeded') return schedule;
+  return i18n.t('report.regimen', { schedule, timings: formatTimings(regimen.timings) });
 }
 
 function describeChange({ kind, medication, schedule, previousSchedule }: ReportChange): string {

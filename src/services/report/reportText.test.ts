@@ -110,7 +110,7 @@ it('lists a dose change on its date, with both regimens', () => {
       marker: '2',
       date: 'May 11',
       descriptions: [
-        'Changed Amlodipine from 5 mg daily (Morning) to 10 mg per dose, daily (Morning, Evening)',
+        'Changed Amlodipine from 5 mg daily (Morning) to 10 mg, 2 times a day (Morning, Evening)',
       ],
     },
   ]);

@@ -57,13 +57,19 @@ export class SyncSimulation {
   readonly phones = [new SimulatedPhone(), new SimulatedPhone()];
   /** Every edit that reached a phone's storage. */
   readonly savedChanges: Change[] = [];
+  /** Every version that a phone held at the end of a step. */
+  readonly heldChanges: Change[] = [];
   private readonly sentPushes: Change[][] = [[]];
   private restoreBackup = this.server.createBackup();
   private timestamp = Date.parse('2027-01-09T09:00:00Z');
 
   /** Runs `steps`, then syncs both phones twice without faults. */
   async runSteps(steps: Step[]) {
-    for (const step of steps) await this.runStep(step);
+    for (const step of steps) {
+      await this.runStep(step);
+      for (const { database } of this.phones)
+        this.heldChanges.push(...database.tables.listAllChanges());
+    }
     for (const phone of [...this.phones, ...this.phones]) await phone.syncWithServer(this.server);
   }
 

@@ -7,6 +7,7 @@ import { FieldError } from '@/components/form/Field';
 import { Text } from '@/components/Text';
 import { completeSignIn, startSignIn } from '@/services/account/signIn.service';
 import { useIsOnline } from '@/stores/network.store';
+import { useDeviceAccountStore } from '@/stores/session.store';
 import { useSignInStore } from '@/stores/signIn.store';
 import { ExpiredSessionNotice } from '../app/settings/components/ExpiredSessionNotice';
 import { DisclaimerCard } from './components/DisclaimerCard';
@@ -15,6 +16,7 @@ import { WelcomeCarousel } from './components/WelcomeCarousel';
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { status } = useSignInStore();
+  const { account } = useDeviceAccountStore();
   const isOnline = useIsOnline();
   const linkUrl = useLinkingURL();
   const [isAccepted, setIsAccepted] = useState(false);
@@ -36,9 +38,8 @@ export function WelcomeScreen(): ReactElement {
         <Text variant="figure" role="heading" className="text-center text-4xl">
           {t('common.appName')}
         </Text>
-        <WelcomeCarousel />
+        {account ? <ExpiredSessionNotice email={account.email} /> : <WelcomeCarousel />}
         <View className="gap-3 px-5">
-          <ExpiredSessionNotice />
           <DisclaimerCard
             isAccepted={isAccepted}
             isInvalid={isSubmitted && !isAccepted}

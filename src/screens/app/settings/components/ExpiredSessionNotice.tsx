@@ -3,20 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { useDeviceAccountStore, useSessionStore } from '@/stores/session.store';
 import { showRemoveDataDialog } from '../signOutDialogs';
 
 /** Shown on Welcome while an account's data is on the phone without a session. */
-export function ExpiredSessionNotice(): ReactElement | null {
+export function ExpiredSessionNotice({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
-  const { account } = useDeviceAccountStore();
-  const { token } = useSessionStore();
-  if (!account || token) return null;
   return (
     <EmptyState
       icon={KeyRound}
       title={t('settings.expiredSession.title')}
-      message={t('settings.expiredSession.message', { email: account.email })}
+      message={t('settings.expiredSession.message', { email })}
       className="px-7"
     >
       <Button

@@ -29,7 +29,7 @@ export const DAY_PERIODS: readonly DayPeriod[] = ['morning', 'daytime', 'evening
 
 const DEFAULT_TIMES: Record<ColumnPeriod, ClockTime> = { morning: '07:00', evening: '21:00' };
 
-export type ReadingStatus = 'counted' | 'hidden' | 'duplicate';
+type ReadingStatus = 'counted' | 'hidden' | 'duplicate';
 
 export interface NotebookEntry extends DatedPeriod {
   reading: BpReading;

@@ -7,7 +7,7 @@ import type { SpeechFailure } from '@/platform/speech/speechRecognizer';
 /** In a noisy room, the recognizer never detects the end of the utterance. */
 const LISTENING_TIMEOUT_MS = 20_000;
 
-export type ListeningFailure = SpeechFailure | 'notUnderstood';
+type ListeningFailure = SpeechFailure | 'notUnderstood';
 
 export type ListeningResult =
   | { status: 'recognized'; values: PressureValues }

@@ -31,7 +31,7 @@ function createPressureSchema(field: 'systolic' | 'diastolic'): z.ZodType<number
   }).pipe(z.number(i18n.t(`bloodPressure.form.required.${field}`)));
 }
 
-export const readingFormSchema = z
+const readingFormSchema = z
   .object({
     systolic: createPressureSchema('systolic'),
     diastolic: createPressureSchema('diastolic'),

@@ -48,6 +48,8 @@ export function DeleteMeasurementButton({
       icon={Trash}
       label={t(`bloodPressure.measurement.${type}.delete`)}
       onPress={deleteWithUndo}
+      // The variant's tint leaves too little text contrast on a screen's grey background.
+      className="bg-surface"
     />
   );
 }

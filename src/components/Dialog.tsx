@@ -41,7 +41,8 @@ export function DialogHost(): ReactElement {
   return (
     <Dialog isOpen={request !== null} onOpenChange={closeDialog}>
       <Dialog.Portal unstable_accessibilityContainerViewIsModal={request !== null}>
-        <Dialog.Overlay />
+        {/* Otherwise the second tap of a double tap would dismiss the dialog unread. */}
+        <Dialog.Overlay isCloseOnPress={false} />
         <Dialog.Content isSwipeable={false} className="p-0">
           <ScrollView
             bounces={false}

@@ -1,4 +1,4 @@
-import { partition, sortBy } from 'es-toolkit/array';
+import { partition, sortBy, unionBy } from 'es-toolkit/array';
 import { createStore } from 'zustand';
 import type {
   LocalNotification,
@@ -82,7 +82,7 @@ export class FakeNotifier implements Notifier {
   /** Delivers and returns the notifications that are scheduled for `instant` or earlier. */
   deliverUntil(instant: Date): LocalNotification[] {
     const [due, scheduled] = partition(this.scheduled, ({ triggerAt }) => triggerAt <= instant);
-    this.store.setState({ scheduled, delivered: [...this.delivered, ...due] });
+    this.store.setState({ scheduled, delivered: unionBy(this.delivered, due, ({ id }) => id) });
     return due;
   }
 

@@ -26,6 +26,11 @@ async function captureChecklist(page: Page, name: string) {
   await captureScreen(page, name);
 }
 
+async function setPermission(page: Page, name: string) {
+  const choices = page.getByRole('radiogroup', { name: 'Notification permission' });
+  await runInDeveloperMenu(page, () => choices.getByRole('radio', { name }).click());
+}
+
 test('Medications and one medication', async ({ page, demoSession }) => {
   await openApp(page, demoSession);
   await openTab(page, 'Medications');
@@ -84,20 +89,15 @@ test('The dose checklist', async ({ page, session }) => {
     dose: 2,
     ...buildTimings({ morning: '08:00', bedtime: '23:00' }),
   });
-  await pushMedication(session, 'Acetaminophen 500 mg', {
-    effectiveDate: DATE,
-    frequency: 'asNeeded',
-    timings: ['asNeeded'],
-  });
   await page.clock.setSystemTime(`${DATE}T08:04Z`);
   await openApp(page, session);
   await captureChecklist(page, 'doses-due');
   await pressButton(page, 'Taken: Amlodipine 5 mg · Morning');
   await pressButton(page, `Skipped: ${LONG_NAME} · Morning`);
-  await pressButton(page, 'Log a dose: Acetaminophen 500 mg');
   await pressButton(page, 'Snooze 15 min: Metformin 500 mg · Morning');
   await captureChecklist(page, 'doses-snoozed');
   await setPhoneTime(page, `${DATE}T12:00Z`);
+  await pressButton(page, /^Amlodipine.*Taken/);
   await captureChecklist(page, 'doses-missed');
   await setPhoneTime(page, `${getPastDate(1)}T00:20Z`);
   await captureChecklist(page, 'doses-last-night');
@@ -110,15 +110,27 @@ test('Reminder permission and settings', async ({ page, session }) => {
     ...buildTimings({ waking: '06:30', noon: '12:00', bedtime: '22:00' }),
   });
   await openApp(page, session);
-  await runInDeveloperMenu(page, () =>
-    page
-      .getByRole('radiogroup', { name: 'Notification permission' })
-      .getByRole('radio', { name: 'Denied' })
-      .click(),
-  );
+  await setPermission(page, 'Denied');
   await openTab(page, 'Medications');
   await captureScreen(page, 'medications-denied');
   await pressButton(page, 'Settings');
   await page.getByRole('switch', { name: 'Morning reading' }).click();
   await captureScreen(page, 'reminder-settings');
+});
+
+test('As-needed doses and the permission request on Today', async ({ page, session }) => {
+  await pushMedication(session, 'Amlodipine 5 mg', {
+    effectiveDate: DATE,
+    savedAt: `${DATE}T13:00:00.000Z`,
+  });
+  await pushMedication(session, 'Acetaminophen 500 mg', {
+    effectiveDate: DATE,
+    frequency: 'asNeeded',
+    timings: ['asNeeded'],
+  });
+  await page.clock.setSystemTime(`${DATE}T14:10Z`);
+  await openApp(page, session);
+  await setPermission(page, 'Not asked');
+  await pressButton(page, 'Log a dose: Acetaminophen 500 mg');
+  await captureChecklist(page, 'doses-as-needed');
 });

@@ -3,6 +3,7 @@ import { getRegimen, listPrescriptions, type Regimen } from '@/domain/schedules'
 import { updateReminders } from '@/services/reminders/reminderUpdate';
 import { getMedicationRecords } from '@/stores/medicationRecords';
 import { getRecords, saveRecords } from '@/stores/record.store';
+import type { FakeNotifier } from '@dev/standIns/fakeNotifier';
 import { buildSchedule } from './builders';
 import { buildPrescriptions } from './medications';
 import { startTestApp } from './testApp';
@@ -44,4 +45,13 @@ export function buildMedicationValues(name: string, regimen: Partial<Regimen> = 
     medication: { name, brandName: null, drugCode: null },
     regimen: getRegimen(buildSchedule(regimen)),
   };
+}
+
+/** Moves the clock to `instant` and returns the one notification that has come due. */
+export function receiveNotification(notifier: FakeNotifier, instant: string) {
+  jest.setSystemTime(new Date(instant));
+  const [notification, ...others] = notifier.deliverUntil(new Date());
+  if (!notification || others.length > 0)
+    throw new Error(`expected one notification by ${instant}`);
+  return notification;
 }

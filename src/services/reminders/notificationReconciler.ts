@@ -25,7 +25,7 @@ export async function reconcileNotifications(
 
   // Cancelling comes first, so that the pending count never exceeds the limit.
   for (const id of difference(scheduledIds, keptIds)) await notifier.cancelNotification(id);
-  for (const id of difference(deliveredIds, dueIds)) await notifier.dismissNotification(id);
+  for (const id of difference(deliveredIds, keptIds)) await notifier.dismissNotification(id);
   for (const notification of notifications) {
     const { id } = notification;
     if (scheduledIds.includes(id) && isEqual(scheduledById.get(id), notification)) continue;

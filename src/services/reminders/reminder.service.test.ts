@@ -1,18 +1,17 @@
+import { buildChange } from '@/stores/database/changes';
 import { useReminderStatusStore } from '@/stores/reminder.store';
 import { getRecords, saveRecords } from '@/stores/record.store';
-import type { FakeNotifier } from '@dev/standIns/fakeNotifier';
-import { buildReading } from '@test/support/builders';
+import { buildDoseLog, buildReading } from '@test/support/builders';
 import {
   getPrescription,
-  listStoredDoses,
+  receiveNotification,
   startAppWithMedications,
   waitForPendingWork,
 } from '@test/support/medicationApp';
-import { buildTimings } from '@test/support/medications';
 import { setTimeZone } from '@test/support/timeZone';
 import { closeAccount } from '../account/accountLifecycle';
 import { expireSession } from '../account/session.service';
-import { logDoses, snoozeDoses } from '../dose.service';
+import { logDoses } from '../dose.service';
 import { stopMedication } from '../medication.service';
 import { cancelAllReminders } from './reminder.service';
 import {
@@ -23,90 +22,6 @@ import {
 
 const NOW = '2027-01-08T06:00Z';
 const DOSE_A = 'A_2027-01-08_morning';
-const DOSE_B = 'B_2027-01-08_morning';
-const DOSE_C = 'C_2027-01-08_morning';
-
-/** Moves the clock to `instant` and returns the one notification that has come due. */
-function receiveNotification(notifier: FakeNotifier, instant: string) {
-  jest.setSystemTime(new Date(instant));
-  const [notification, ...others] = notifier.deliverUntil(new Date());
-  if (!notification || others.length > 0)
-    throw new Error(`expected one notification by ${instant}`);
-  return notification;
-}
-
-describe('three medicines at 08:00', () => {
-  async function takeFirstAndSnoozeRest() {
-    const { notifier } = await startAppWithMedications(NOW, { A: {}, B: {}, C: {} });
-    const notification = receiveNotification(notifier, '2027-01-08T08:00Z');
-    logDoses([DOSE_A], 'taken');
-    await notifier.sendResponse(notification, 'snooze');
-    return notifier;
-  }
-
-  it('share one notification', async () => {
-    const { notifier } = await startAppWithMedications(NOW, { A: {}, B: {}, C: {} });
-
-    const { data } = receiveNotification(notifier, '2027-01-08T08:00Z');
-
-    expect(data.doseIds).toEqual([DOSE_A, DOSE_B, DOSE_C]);
-  });
-
-  it('alert at 08:15 only for the snoozed two', async () => {
-    const notifier = await takeFirstAndSnoozeRest();
-
-    const notification = receiveNotification(notifier, '2027-01-08T08:15Z');
-
-    expect(notification).toMatchObject({
-      triggerAt: new Date('2027-01-08T08:15Z'),
-      data: { doseIds: [DOSE_B, DOSE_C] },
-    });
-  });
-
-  it('keep the time of the first when the rest are taken at 08:15', async () => {
-    const notifier = await takeFirstAndSnoozeRest();
-
-    await notifier.sendResponse(receiveNotification(notifier, '2027-01-08T08:15Z'), 'taken');
-
-    expect(listStoredDoses('2027-01-08').map(({ log }) => log?.loggedAt)).toEqual([
-      '2027-01-08T08:00:00.000Z',
-      '2027-01-08T08:15:00.000Z',
-      '2027-01-08T08:15:00.000Z',
-    ]);
-  });
-
-  it('cannot be snoozed a second time', async () => {
-    const notifier = await takeFirstAndSnoozeRest();
-    receiveNotification(notifier, '2027-01-08T08:15Z');
-
-    snoozeDoses([DOSE_B, DOSE_C]);
-    await waitForPendingWork();
-
-    expect(notifier.scheduled[0]?.triggerAt).toEqual(new Date('2027-01-09T08:00Z'));
-  });
-});
-
-describe('Taken at 00:20 on the notification of a 23:00 dose', () => {
-  async function takeAfterMidnight() {
-    const { notifier } = await startAppWithMedications(NOW, {
-      A: buildTimings({ bedtime: '23:00' }),
-    });
-    await notifier.sendResponse(receiveNotification(notifier, '2027-01-09T00:20Z'), 'taken');
-    return notifier;
-  }
-
-  it('logs the dose of the previous date', async () => {
-    await takeAfterMidnight();
-
-    expect(getRecords('doseLog').listAll()).toMatchObject([{ date: '2027-01-08', state: 'taken' }]);
-  });
-
-  it('leaves the alert of the next dose', async () => {
-    const notifier = await takeAfterMidnight();
-
-    expect(notifier.scheduled[0]?.triggerAt).toEqual(new Date('2027-01-09T23:00Z'));
-  });
-});
 
 describe('with one medicine at 08:00', () => {
   let app: Awaited<ReturnType<typeof startAppWithMedications>>;
@@ -141,6 +56,24 @@ describe('with one medicine at 08:00', () => {
     await app.backgroundScheduler.runTask();
 
     expect(app.notifier.scheduled[0]?.data.doseIds).toEqual([DOSE_A]);
+  });
+
+  it('keeps a notification that is delivered just after the plan was made', async () => {
+    jest.setSystemTime(new Date('2027-01-08T07:59:59.999Z'));
+    app.notifier.deliverUntil(new Date('2027-01-08T08:00Z'));
+
+    await app.backgroundScheduler.runTask();
+
+    expect(app.notifier.delivered).toHaveLength(1);
+  });
+
+  it('cancels the alert of a dose that was logged on another phone', async () => {
+    const log = buildDoseLog({ medicationId: 'A' });
+    app.session.store.pushChanges([buildChange('doseLog', log, new Date().toISOString())]);
+
+    await app.backgroundScheduler.runTask();
+
+    expect(app.notifier.scheduled[0]?.triggerAt).toEqual(new Date('2027-01-09T08:00Z'));
   });
 
   it('schedules only the end of the plan again after a dose is logged', async () => {

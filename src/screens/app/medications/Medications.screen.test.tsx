@@ -3,6 +3,7 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 import type { PermissionState } from '@/platform/notifications/notifier';
+import { setMeasurementReminder } from '@/services/reminders/reminderPreferences.service';
 import { updateReminders } from '@/services/reminders/reminderUpdate';
 import { deleteRecords } from '@/stores/record.store';
 import { getPrescription, startAppWithMedications } from '@test/support/medicationApp';
@@ -107,6 +108,17 @@ it('refuses a morning measuring reminder at noon', async () => {
   await pickDateTime(new Date('2027-01-09T12:00Z'));
 
   expect(screen.getByText('Choose a time between 4:00 AM and 11:00 AM')).toBeOnTheScreen();
+});
+
+it('opens the reading form when a measuring reminder launches the app', async () => {
+  const { notifier } = await startAppWithMedications('2027-01-09T06:00Z', {});
+  setMeasurementReminder('morning', { isEnabled: true, time: '07:00' });
+  await updateReminders();
+  await notifier.sendResponse(notifier.scheduled[0], null);
+
+  await renderApp();
+
+  expect(await screen.findByLabelText('Systolic')).toBeOnTheScreen();
 });
 
 describe('the exact alarm hint', () => {

@@ -41,6 +41,7 @@ export function DoseFields({ control, autoFocus }: DoseFieldsProps): ReactElemen
         control={control}
         name="dose"
         autoFocus={autoFocus}
+        selectTextOnFocus={!autoFocus}
         label={t('medications.form.dose')}
         hint={t('medications.form.doseHint', { half: formatNumber(0.5, 1) })}
         unit={choice === 'other' ? undefined : formatDoseUnit({ dose, unit: choice })}

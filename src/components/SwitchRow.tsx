@@ -1,6 +1,7 @@
 import { Switch } from 'heroui-native/switch';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
+import { useColor } from '@/hooks/useColor';
 import { playSelectionHaptic } from '@/platform/haptics';
 import { LIST_ROW_CLASS_NAME, ListRowContent, type ListRowContentProps } from './List';
 
@@ -11,6 +12,8 @@ interface SwitchRowProps extends Pick<ListRowContentProps, 'title' | 'descriptio
 
 /** A list row that acts as one switch, for touch and for screen readers. */
 export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactElement {
+  const thumbColor = useColor('white');
+
   function toggleValue(): void {
     playSelectionHaptic();
     onChange(!value);
@@ -34,7 +37,10 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): Reac
         onSelectedChange={toggleValue}
         className="h-8 w-14"
       >
-        <Switch.Thumb className="size-7" />
+        <Switch.Thumb
+          className="size-7"
+          animation={{ backgroundColor: { value: [thumbColor, thumbColor] } }}
+        />
       </Switch>
     </Pressable>
   );

@@ -62,6 +62,24 @@ describe('listDoses', () => {
     expect(doses).toMatchObject([{ date: DATE, scheduledFor: new Date(expectedInstant) }]);
   });
 
+  it('adds no second dose on the date when a taken dose moves to another timing', () => {
+    const records = buildPrescriptions({ A: buildTimings({ evening: '19:00' }) });
+    const logs = [buildDoseLog({ medicationId: 'A', timing: 'morning' })];
+
+    const doses = listDoses([DATE], { ...records, logs }, AFTERNOON);
+
+    expect(doses).toMatchObject([{ timing: 'morning', state: 'taken' }]);
+  });
+
+  it('schedules the new timing on the date when a skipped dose moves to it', () => {
+    const records = buildPrescriptions({ A: buildTimings({ evening: '19:00' }) });
+    const logs = [buildDoseLog({ medicationId: 'A', timing: 'morning', state: 'skipped' })];
+
+    const doses = listDoses([DATE], { ...records, logs }, AFTERNOON);
+
+    expect(doses).toMatchObject([{ state: 'skipped' }, { timing: 'evening', state: 'pending' }]);
+  });
+
   it('keeps the amount and time of a taken dose when the schedule changes on its date', () => {
     const records = buildPrescriptions({ A: { dose: 2, ...buildTimings({ morning: '09:30' }) } });
     const logs = [buildDoseLog({ medicationId: 'A', dose: 1, reminderTime: '08:00' })];
@@ -100,13 +118,22 @@ describe('listDoses', () => {
 });
 
 describe('previewDoses', () => {
+  it('omits a dose that was taken today before it was moved', () => {
+    const schedule = buildSchedule(buildTimings({ evening: '19:00' }));
+    const logs = [buildDoseLog({ date: DATE, timing: 'morning' })];
+
+    expect(previewDoses(schedule, logs, 1, AFTERNOON)).toEqual([
+      { date: '2027-01-09', time: '19:00' },
+    ]);
+  });
+
   it('starts with the first dose whose deadline has not passed', () => {
     const schedule = buildSchedule({
       frequency: 'everyOtherDay',
       ...buildTimings({ morning: '08:00', evening: '19:00' }),
     });
 
-    expect(previewDoses(schedule, 3, AFTERNOON)).toEqual([
+    expect(previewDoses(schedule, [], 3, AFTERNOON)).toEqual([
       { date: '2027-01-08', time: '19:00' },
       { date: '2027-01-10', time: '08:00' },
       { date: '2027-01-10', time: '19:00' },

@@ -1,5 +1,5 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { sortBy } from 'es-toolkit/array';
+import { groupBy, sortBy } from 'es-toolkit/array';
 import { toLocalDate, type LocalDate } from './localDate';
 import {
   getRecordedDateTime,
@@ -82,6 +82,24 @@ function listResolvedDoses(medication: Medication, logs: DoseLog[]): ScheduledDo
   });
 }
 
+/**
+ * Returns the dose times that one date's `logs` leave open. A dose taken at a timing that an edit
+ * has since removed stands for the earliest open one, so moving a dose never asks for it twice.
+ */
+function listOpenDoseTimes(
+  regimen: Pick<Regimen, 'timings' | 'reminderTimes'>,
+  logs: readonly DoseLog[],
+): DoseTime[] {
+  const resolvedTimings = logs.filter(isResolved).map(({ timing }) => timing);
+  const movedLogs = logs.filter(
+    (log) =>
+      log.state === 'taken' && log.timing !== 'asNeeded' && !regimen.timings.includes(log.timing),
+  );
+  return listDoseTimes(regimen)
+    .filter(({ timing }) => !resolvedTimings.includes(timing))
+    .slice(movedLogs.length);
+}
+
 function listMedicationDoses(
   medication: Medication,
   dates: ReadonlySet<LocalDate>,
@@ -92,17 +110,17 @@ function listMedicationDoses(
   const logs = records.logs.filter(
     (log) => log.medicationId === medication.id && dates.has(log.date),
   );
-  const logsById = new Map(logs.map((log) => [log.id, log]));
+  const logsByDate = groupBy(logs, (log) => log.date);
   const doses = listResolvedDoses(medication, logs);
 
   for (const date of dates) {
     const schedule = findActiveSchedule(schedules, date);
     if (!schedule || !isDoseDate(schedule, date)) continue;
     const { dose, unit } = schedule;
-    for (const doseTime of listDoseTimes(schedule)) {
+    const dateLogs = logsByDate[date] ?? [];
+    for (const doseTime of listOpenDoseTimes(schedule, dateLogs)) {
       const id = `${medication.id}_${date}_${doseTime.timing}`;
-      const log = logsById.get(id) ?? null;
-      if (log && isResolved(log)) continue;
+      const log = dateLogs.find(({ timing }) => timing === doseTime.timing) ?? null;
       const scheduledFor = toInstant(getDoseDateTime(date, doseTime));
       const state = getUnresolvedState(scheduledFor, schedule, log !== null, now);
       doses.push({ id, medication, date, ...doseTime, scheduledFor, dose, unit, state, log });
@@ -124,15 +142,21 @@ export function listDoses(
   return sortBy(doses, [({ scheduledFor }) => scheduledFor.getTime()]);
 }
 
-/** Returns when the first `count` doses would be due if `regimen` were saved at `now`. */
+/** Returns when a medication's next `count` doses would be due if `regimen` were saved at `now`. */
 export function previewDoses(
   regimen: Omit<Regimen, 'dose' | 'unit'>,
+  logs: readonly DoseLog[],
   count: number,
   now: Date,
 ): LocalDateTime[] {
+  const logsByDate = groupBy(logs, (log) => log.date);
   // One more date than `count`, because all of today's deadlines may have passed.
   const dateTimes = listDoseDates(regimen, toLocalDate(now), count + 1)
-    .flatMap((date) => listDoseTimes(regimen).map((doseTime) => getDoseDateTime(date, doseTime)))
+    .flatMap((date) =>
+      listOpenDoseTimes(regimen, logsByDate[date] ?? []).map((doseTime) =>
+        getDoseDateTime(date, doseTime),
+      ),
+    )
     .filter((dateTime) => !hasDeadlinePassed(toInstant(dateTime), now));
   return sortBy(dateTimes, ['date', 'time']).slice(0, count);
 }

@@ -15,6 +15,7 @@ export function EditMedicationScreen({
   return (
     <MedicationForm
       mode={prescription.schedule.stopped ? 'rename' : 'edit'}
+      medicationId={prescription.medication.id}
       defaultValues={createEditInput(prescription)}
       write={(values) => editMedication(prescription, values)}
       onSaved={() => navigation.goBack()}

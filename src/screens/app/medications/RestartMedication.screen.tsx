@@ -17,6 +17,7 @@ export function RestartMedicationScreen({
   return (
     <MedicationForm
       mode="restart"
+      medicationId={prescription.medication.id}
       defaultValues={createRestartInput(prescription, today)}
       write={(values) => restartMedication(prescription, values)}
       onSaved={() => navigation.goBack()}

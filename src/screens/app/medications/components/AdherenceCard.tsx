@@ -8,6 +8,7 @@ import { computeAdherence } from '@/domain/adherence';
 import { getRangeEndingOn, toLocalDate } from '@/domain/localDate';
 import type { Medication } from '@/domain/records';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useNow } from '@/stores/clock.store';
 import { useMedicationRecords } from '@/stores/medicationRecords';
 import { ArcGauge } from './ArcGauge';
@@ -37,14 +38,12 @@ export function AdherenceCard({ medications }: { medications: Medication[] }): R
             <Text className="text-sm font-medium">
               {t('medications.adherence.taken', { count: overall.takenCount })}
             </Text>
-            <View className="flex-row flex-wrap gap-x-3">
-              <Text className="text-sm">
-                {t('medications.adherence.skipped', { count: overall.skippedCount })}
-              </Text>
-              <Text className="text-sm">
-                {t('medications.adherence.missed', { count: overall.missedCount })}
-              </Text>
-            </View>
+            <Text className="text-sm">
+              {joinDetails(
+                t('medications.adherence.skipped', { count: overall.skippedCount }),
+                t('medications.adherence.missed', { count: overall.missedCount }),
+              )}
+            </Text>
           </>
         )}
       </View>

@@ -23,6 +23,8 @@ import { StartFields } from './StartFields';
 interface MedicationFormProps {
   /** `rename` is for a stopped medication, whose schedule cannot be edited. */
   mode: 'add' | 'edit' | 'rename' | 'restart';
+  /** Absent for a new medication. */
+  medicationId?: string;
   defaultValues: MedicationFormInput;
   write: (values: MedicationValues) => void;
   onSaved: () => void;
@@ -30,6 +32,7 @@ interface MedicationFormProps {
 
 export function MedicationForm({
   mode,
+  medicationId,
   defaultValues,
   write,
   onSaved,
@@ -89,7 +92,7 @@ export function MedicationForm({
         <>
           <DoseFields control={control} autoFocus={mode === 'add'} />
           <ScheduleFields control={control} />
-          <StartFields control={control} />
+          <StartFields control={control} medicationId={medicationId} />
         </>
       )}
     </StackLayout>

@@ -14,6 +14,7 @@ import { parseLocalDate, toLocalDate } from '@/domain/localDate';
 import type { LocalDateTime } from '@/domain/localTime';
 import { formatDate, formatRelativeDate, formatTime } from '@/i18n/formatDate';
 import { useNow } from '@/stores/clock.store';
+import { useRecords } from '@/stores/record.store';
 import type { MedicationFormControl } from '../medicationForm';
 
 const PREVIEW_COUNT = 3;
@@ -35,7 +36,12 @@ function NextDoses({ dateTimes }: { dateTimes: LocalDateTime[] }): ReactElement 
   );
 }
 
-export function StartFields({ control }: { control: MedicationFormControl }): ReactElement {
+interface StartFieldsProps {
+  control: MedicationFormControl;
+  medicationId: string | undefined;
+}
+
+export function StartFields({ control, medicationId }: StartFieldsProps): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const {
@@ -45,13 +51,18 @@ export function StartFields({ control }: { control: MedicationFormControl }): Re
     control,
     name: ['frequency', 'timings', 'reminderTimes'],
   });
+  const today = toLocalDate(now);
+  const todayLogs = useRecords('doseLog')
+    .listInRange({ start: today, end: today })
+    .filter((log) => log.medicationId === medicationId);
   const nextDoses = previewDoses(
     { frequency, timings, reminderTimes, startDate },
+    todayLogs,
     PREVIEW_COUNT,
     now,
   );
   const label = t('medications.form.startDate');
-  const text = formatRelativeDate(startDate, toLocalDate(now));
+  const text = formatRelativeDate(startDate, today);
 
   return (
     <ListCard>

@@ -24,7 +24,7 @@ export function DishListEditor({ dishes, onUpdate }: DishListEditorProps): React
 
   function restoreDish(dish: Dish, index: number): void {
     onUpdate((current) =>
-      current.length < MAX_DISH_COUNT
+      current.length < MAX_DISH_COUNT && !current.includes(dish)
         ? [...current.slice(0, index), dish, ...current.slice(index)]
         : current,
     );

@@ -57,6 +57,7 @@ function SaltShare({ dish, dishes }: Pick<DishRowProps, 'dish' | 'dishes'>): Rea
 }
 
 export function DishRow({ dish, dishes, onPress, children }: DishRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View className="gap-2 px-4 py-3">
       <Pressable
@@ -71,7 +72,7 @@ export function DishRow({ dish, dishes, onPress, children }: DishRowProps): Reac
       </Pressable>
       <SaltShare dish={dish} dishes={dishes} />
       {dish.clamped && <ClampNote />}
-      {children}
+      {children ? <View className={cn(isLargeText && '-mx-3')}>{children}</View> : null}
     </View>
   );
 }

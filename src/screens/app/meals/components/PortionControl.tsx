@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { Dish } from '@/api/generated/types.gen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { listPortionScales, scaleDish } from '@/domain/dishes';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatPortionScale, PORTION_KEYS } from '../formatMeal';
 
 interface PortionControlProps {
@@ -13,7 +12,6 @@ interface PortionControlProps {
 
 export function PortionControl({ dish, onChange }: PortionControlProps): ReactElement {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   return (
     <SegmentedControl
       label={t('meals.portions.label', { name: dish.name })}
@@ -24,7 +22,6 @@ export function PortionControl({ dish, onChange }: PortionControlProps): ReactEl
       }))}
       value={dish.portionScale}
       onChange={(scale) => onChange(scaleDish(dish, scale))}
-      className={isLargeText ? '-mx-3' : undefined}
     />
   );
 }

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useColor } from '@/hooks/useColor';
 import { showDiscardDialog } from './discardDialog';
 import { IconButton } from './IconButton';
 
@@ -41,6 +42,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
+  const backgroundColor = useColor('surface');
   const scrollRef = useRef<ScrollView>(null);
 
   function requestClose(): void {
@@ -54,6 +56,8 @@ export function Sheet({
       initialDetentIndex={0}
       cornerRadius={28}
       scrollableRef={scrollRef}
+      // The footer's slot includes the bottom inset, through which scrolling content would show.
+      footerStyle={{ backgroundColor }}
       dismissible={!hasUnsavedChanges}
       onWillPresent={onOpening}
       onDismissAttempt={requestClose}
@@ -76,7 +80,7 @@ export function Sheet({
           </ScrollView>
         </BottomSheet.Body>
         {footer ? (
-          <BottomSheet.Footer isSticky className="gap-2 bg-overlay pt-3">
+          <BottomSheet.Footer isSticky className="gap-2 pt-3">
             {footer}
             {/* Covers the content that scrolls through the bottom safe area. */}
             <View className="absolute inset-x-0 top-full bg-overlay pb-safe" />

@@ -11,12 +11,19 @@ import { OPTIONAL_AMOUNT_UNITS } from '../formatMeal';
 import type { DishForm } from '../hooks/useDishForm';
 import { SaltField } from './SaltField';
 
-function AmountField({ form, name }: { form: DishForm; name: OptionalAmount }): ReactElement {
+interface AmountFieldProps {
+  form: DishForm;
+  name: OptionalAmount;
+  selectTextOnFocus: boolean;
+}
+
+function AmountField({ form, name, selectTextOnFocus }: AmountFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
     <NumberField
       control={form.control}
       name={name}
+      selectTextOnFocus={selectTextOnFocus}
       label={t(`meals.nutrients.${name}`)}
       unit={t(`common.units.${OPTIONAL_AMOUNT_UNITS[name]}`)}
     />
@@ -33,15 +40,16 @@ export function DishFields({ form, dish }: DishFieldsProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(dish !== null);
   const textProps = { control: form.control, returnKeyType: 'done' } as const;
+  const numberProps = { form, selectTextOnFocus: dish !== null };
   return (
     <>
       <TextField {...textProps} name="name" label={t('meals.dish.name')} />
-      <SaltField form={form} />
+      <SaltField {...numberProps} />
       {isExpanded ? (
         <>
           <FieldRow>
             <TextField {...textProps} name="portion" label={t('meals.dish.portion')} />
-            <AmountField form={form} name="grams" />
+            <AmountField {...numberProps} name="grams" />
           </FieldRow>
           {dish?.grams ? (
             <Text variant="secondary" className="-mt-2">
@@ -49,14 +57,14 @@ export function DishFields({ form, dish }: DishFieldsProps): ReactElement {
             </Text>
           ) : null}
           <FieldRow>
-            <AmountField form={form} name="potassiumMg" />
-            <AmountField form={form} name="energyKcal" />
+            <AmountField {...numberProps} name="potassiumMg" />
+            <AmountField {...numberProps} name="energyKcal" />
           </FieldRow>
           <FieldRow>
-            <AmountField form={form} name="proteinG" />
-            <AmountField form={form} name="fatG" />
+            <AmountField {...numberProps} name="proteinG" />
+            <AmountField {...numberProps} name="fatG" />
           </FieldRow>
-          <AmountField form={form} name="carbG" />
+          <AmountField {...numberProps} name="carbG" />
         </>
       ) : (
         <Button

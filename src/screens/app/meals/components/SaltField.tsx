@@ -8,8 +8,13 @@ import { formatSalt } from '@/i18n/formatNumber';
 import { formatSaltText, parseSaltText, SALT_MEASURES, type SaltMeasure } from '../dishForm';
 import type { DishForm } from '../hooks/useDishForm';
 
+interface SaltFieldProps {
+  form: DishForm;
+  selectTextOnFocus: boolean;
+}
+
 /** Takes salt in g, or sodium in mg as food labels give it. */
-export function SaltField({ form }: { form: DishForm }): ReactElement {
+export function SaltField({ form, selectTextOnFocus }: SaltFieldProps): ReactElement {
   const { t } = useTranslation();
   const [text, measure] = useWatch({ control: form.control, name: ['salt', 'saltMeasure'] });
   const saltG = parseSaltText(text, measure);
@@ -26,6 +31,7 @@ export function SaltField({ form }: { form: DishForm }): ReactElement {
       <NumberField
         control={form.control}
         name="salt"
+        selectTextOnFocus={selectTextOnFocus}
         label={t(`meals.nutrients.${measure}`)}
         unit={t(measure === 'salt' ? 'common.units.g' : 'common.units.mg')}
         hint={

@@ -78,9 +78,10 @@ function renderNoteRow(reading: BpReading): Markup {
   </tr>`;
 }
 
-function renderNotes(readings: BpReading[]): Markup {
+function renderNotes(report: Report, readings: BpReading[]): Markup {
   return html`<div class="notes">
     <h2>${i18n.t('report.notes.title')}</h2>
+    <small>${report.profile.name}</small>
     <table>
       <thead>
         <tr>
@@ -100,5 +101,5 @@ export function renderDailyPages(report: Report): Markup {
   const notedReadings = report.days
     .flatMap((day) => day.readings)
     .filter(({ note }) => note !== null);
-  return html`${pages} ${notedReadings.length > 0 && renderNotes(notedReadings)}`;
+  return html`${pages} ${notedReadings.length > 0 && renderNotes(report, notedReadings)}`;
 }

@@ -24,6 +24,7 @@ export type PrintColors = { name: string; value: string }[];
  * point, A4 is the narrower paper and Letter the shorter.
  */
 export const PAGE_WIDTH = 654;
+export const COLUMN_GAP = 20;
 
 const RULES = `
   @page { margin: ${PAGE_MARGIN_POINTS}pt; }
@@ -43,16 +44,16 @@ const RULES = `
   header { padding-bottom: 6px; border-bottom: 2px solid var(--foreground); }
   section, footer { margin-top: 7px; padding-top: 7px; border-top: 1px solid var(--separator); }
   header + section { border-top: 0; margin-top: 0; }
-  footer, .list-item, tr { break-inside: avoid; }
+  footer, .columns, .list-item, tr { break-inside: avoid; }
   .row { display: flex; justify-content: space-between; align-items: baseline; gap: 12px; }
   .row > :last-child { flex: none; }
   .value { font-size: 15px; }
   .large-value { font-size: 26px; line-height: 1.15; letter-spacing: -0.02em; }
-  .columns { display: flex; align-items: flex-start; gap: 20px; }
+  .columns { display: flex; align-items: flex-start; gap: ${COLUMN_GAP}px; }
   .columns > * { flex: 1; min-width: 0; }
   .extremes { flex: 0.75; }
-  .medications { flex: 1.15; }
-  * + .list-item, .last-week { margin-top: 4px; }
+  .medications { display: grid; grid-template-columns: 1fr 1fr; column-gap: ${COLUMN_GAP}px; }
+  .medications > *, .extremes > * + *, .last-week { margin-top: 4px; }
   .change { display: inline-block; margin-top: 1px; margin-right: 8px; }
   .change-date { white-space: nowrap; }
 

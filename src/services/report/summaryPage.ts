@@ -4,15 +4,15 @@ import { renderChart, renderLegend } from './chartSvg';
 import type { Figure } from './figure';
 import { html, type Markup } from './markup';
 import type { MarkedChanges } from './medicationText';
-import { PAGE_WIDTH } from './printStyles';
+import { COLUMN_GAP, PAGE_WIDTH } from './printStyles';
 import { describeReport, type AverageText } from './reportText';
 
-const COLUMN_WIDTH = 295;
-/** With more medication changes than this, the charts are lower to keep to one page. */
-const MAX_REGULAR_CHANGE_COUNT = 2;
+const COLUMN_WIDTH = (PAGE_WIDTH - COLUMN_GAP) / 2;
+/** With more medications or changes than this, the charts are lower to keep to one page. */
+const MAX_REGULAR_LIST_LENGTH = 4;
 const PLOT_HEIGHTS = {
-  regular: { pressure: 116, salt: 60, weight: 42 },
-  compact: { pressure: 96, salt: 54, weight: 36 },
+  regular: { pressure: 124, salt: 80, weight: 46 },
+  compact: { pressure: 92, salt: 68, weight: 36 },
 };
 
 function renderAverage({ label, value, detail, unitAndPulse, lastWeek }: AverageText): Markup {
@@ -53,8 +53,8 @@ function renderChanges({ marker, date, descriptions }: MarkedChanges): Markup {
 export function renderSummaryPage(report: Report): Markup {
   const text = describeReport(report);
   const { pressureAndPulse, salt, weight } = report.charts;
-  const isCompact = report.medicationChanges.length > MAX_REGULAR_CHANGE_COUNT;
-  const plotHeights = PLOT_HEIGHTS[isCompact ? 'compact' : 'regular'];
+  const listLength = Math.max(report.medications.length, report.medicationChanges.length);
+  const plotHeights = PLOT_HEIGHTS[listLength > MAX_REGULAR_LIST_LENGTH ? 'compact' : 'regular'];
   return html`
     <header>
       <div class="row">
@@ -77,16 +77,17 @@ export function renderSummaryPage(report: Report): Markup {
       ${renderChart(pressureAndPulse, PAGE_WIDTH, plotHeights.pressure)}
       <p>${text.medicationChanges.map(renderChanges)}</p>
     </section>
+    <section>
+      ${renderHeading(text.adherence)}
+      <div class="medications">${text.medications.map(renderListItem)}</div>
+    </section>
     <section class="columns">
-      <div class="medications">
-        ${renderHeading(text.adherence)} ${text.medications.map(renderListItem)}
-      </div>
       <div>
         ${renderHeading(text.salt)} ${renderChart(salt, COLUMN_WIDTH, plotHeights.salt)}
         ${renderLegend(salt)}
-        <section>
-          ${renderHeading(text.weight)} ${renderChart(weight, COLUMN_WIDTH, plotHeights.weight)}
-        </section>
+      </div>
+      <div>
+        ${renderHeading(text.weight)} ${renderChart(weight, COLUMN_WIDTH, plotHeights.weight)}
         <section>${renderHeading(text.steps)}</section>
       </div>
     </section>

@@ -32,3 +32,8 @@ textarea {
   field-sizing: content;
   resize: none;
 }
+
+/* view-shot finds the text baseline with an inline image, which Tailwind would make a block. */
+body > div > img {
+  display: inline;
+}

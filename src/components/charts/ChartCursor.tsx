@@ -1,4 +1,5 @@
 import { createContext, useContext, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { findNearestRecordedIndex, listRecordedIndexes, type Chart } from '@/domain/chart';
@@ -11,6 +12,7 @@ import { Text } from '../Text';
 
 /** A drag that first moves this far sideways moves the cursor; up or down, it scrolls the screen. */
 const DRAG_THRESHOLD = 8;
+const TOOLTIP_GAP = 8;
 
 /** False hides the cursors of the charts below it, for example from a captured image. */
 export const ChartCursorVisibility = createContext(true);
@@ -21,26 +23,26 @@ interface ChartCursorProps {
 }
 
 function Tooltip({ chart, layout, index }: ChartCursorProps & { index: number }): ReactElement {
+  const { t } = useTranslation();
   const { area, width, height } = layout;
   const x = getDateX(area, index);
+  const top = area.top - TOOLTIP_GAP;
   return (
     <>
       <View
         className="absolute w-0.5 bg-foreground opacity-50"
-        style={{ left: x - 1, top: area.top, height: area.bottom - area.top }}
+        style={{ left: x - 1, top, height: area.bottom - top }}
       />
       {/* The spacers keep the tooltip over the cursor and inside the chart, whatever its width. */}
-      <View className="absolute -inset-x-2 flex-row" style={{ bottom: height - area.top }}>
+      <View className="absolute -inset-x-2 flex-row" style={{ bottom: height - top }}>
         <View style={{ flex: x }} />
         <View testID="chart-tooltip" className="shrink rounded-xl bg-foreground px-3 py-1.5">
-          <Text variant="secondary" className="text-background">
-            {formatChartDate(chart, index, 'weekdayMonthDay')}
-          </Text>
-          {describeDay(chart, index).map((description) => (
-            <Text key={description} className="font-semibold text-background">
-              {description}
+          <Text className="text-sm text-background">
+            {t('graphs.tooltipDate', { date: formatChartDate(chart, index, 'weekdayMonthDay') })}
+            <Text className="text-sm font-bold text-background">
+              {describeDay(chart, index).join('\n')}
             </Text>
-          ))}
+          </Text>
         </View>
         <View style={{ flex: width - x }} />
       </View>

@@ -26,6 +26,7 @@ export const graphs = {
     weight: 'Each point is the last weight of one day.',
     steps: 'Each bar is one day’s steps, from your phone’s health data.',
   },
+  tooltipDate: '{{date}}: ',
   touchHint: '{{note}} Tap the graph to see a day.',
 
   noRecords: 'No records in this period',

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array';
 import { round } from 'es-toolkit/math';
 import type { PressureValues } from '@/domain/bloodPressure';
 import {
@@ -126,7 +127,10 @@ export function describeHeadline(chart: Chart): Headline | null {
 
 /** Describes each panel's value on the date at `index`: "7.2 g salt, over target". */
 export function describeDay(chart: Chart, index: number): string[] {
-  return chart.panels.map((panel) => {
+  const panelsInTimeOrder = sortBy(chart.panels, [
+    (panel) => Number(panel.quantity === 'nextMorningPressure'),
+  ]);
+  return panelsInTimeOrder.map((panel) => {
     const value = i18n.t(`graphs.quantities.${panel.quantity}.value`, {
       value: formatPanel(panel, (series) => series.values[index]),
     });

@@ -14,6 +14,8 @@ export const today = {
     mealCount_zero: 'No meals yet',
     mealCount_one: '{{count}} meal logged',
     mealCount_other: '{{count}} meals logged',
+    draftCount_one: '{{count}} meal is not in this total yet',
+    draftCount_other: '{{count}} meals are not in this total yet',
     potassium: 'Potassium',
   },
 } as const;

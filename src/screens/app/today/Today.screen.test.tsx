@@ -1,3 +1,4 @@
+import { createDraft } from '@/services/meals/mealDraft.service';
 import { act, screen } from '@testing-library/react-native';
 import { saveRecords } from '@/stores/record.store';
 import { buildDish, buildMeal } from '@test/support/builders';
@@ -18,6 +19,15 @@ it('states the excess when the salt total is over the target', async () => {
 
   expect(screen.getByText('7.2 g / 6 g')).toBeOnTheScreen();
   expect(screen.getByText('1.2 g over')).toBeOnTheScreen();
+});
+
+it('opens an unsaved meal from the salt card', async () => {
+  await createDraft(buildMeal({ eatenAt: '2027-01-09T12:00:00.000Z' }), 'file:///photo.jpg');
+  await renderApp();
+
+  await pressControl('1 meal is not in this total yet');
+
+  expect(await screen.findByText('Check your meal')).toBeOnTheScreen();
 });
 
 it('shows the total of the date that is tapped in the strip', async () => {

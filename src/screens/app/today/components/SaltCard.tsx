@@ -12,6 +12,7 @@ import { computeNutrientTotals, isOverSaltTarget, roundSalt } from '@/domain/nut
 import { useSaltTarget } from '@/hooks/useProfile';
 import { formatQuantity, formatSalt, MISSING_VALUE } from '@/i18n/formatNumber';
 import { useRecords } from '@/stores/record.store';
+import { DraftLink } from './DraftLink';
 
 export function SaltCard({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation();
@@ -52,6 +53,7 @@ export function SaltCard({ date }: { date: LocalDate }): ReactElement {
           </Text>
         </Text>
       </View>
+      <DraftLink date={date} />
     </Card>
   );
 }

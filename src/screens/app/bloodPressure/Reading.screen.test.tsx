@@ -1,3 +1,4 @@
+import { failWritesAfter } from '@test/support/storageFaults';
 import { act, screen } from '@testing-library/react-native';
 import type { BpReading } from '@/domain/records';
 import { getRecords, saveRecords } from '@/stores/record.store';
@@ -36,6 +37,19 @@ it('names an empty field when Save is pressed', async () => {
   await pressControl('Save');
 
   expect(screen.getByText('Enter the bottom number')).toBeOnTheScreen();
+});
+
+it('stores one reading when a save fails halfway and is repeated', async () => {
+  const app = await openFilledForm();
+  failWritesAfter(app.beforeStorageWrite, 1);
+  await pressControl('Save');
+  app.beforeStorageWrite.mockReset();
+
+  await pressControl('Save');
+
+  expect(app.session.store.listChanges().filter(({ type }) => type === 'bpReading')).toHaveLength(
+    1,
+  );
 });
 
 it('refuses a time later than now', async () => {

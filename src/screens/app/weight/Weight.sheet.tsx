@@ -6,6 +6,7 @@ import { Divider } from '@/components/Divider';
 import { DeleteMeasurementButton } from '@/components/measurements/MeasurementActions';
 import { MeasurementTimeField } from '@/components/measurements/MeasurementTimeField';
 import { Sheet, useSheetControl } from '@/components/Sheet';
+import { useRecordId } from '@/hooks/useRecordId';
 import { useSaveOnce } from '@/hooks/useSave';
 import { useShowToast } from '@/hooks/useShowToast';
 import { saveWeight } from '@/services/weight.service';
@@ -26,9 +27,10 @@ export function WeightSheet({ subject, onClosed }: WeightSheetProps): ReactEleme
   const { isDirty } = useFormState({ control: form.control });
   const time = useController({ control: form.control, name: 'time' });
   const isEditing = 'id' in subject;
+  const recordId = useRecordId(isEditing ? subject.id : null);
 
   const submitForm = form.handleSubmit((values) => {
-    if (!runSave(() => saveWeight(values, isEditing ? subject.id : undefined))) return;
+    if (!runSave(() => saveWeight(values, recordId))) return;
     sheet.closeSheet();
     showToast(t('weight.saved'));
   });

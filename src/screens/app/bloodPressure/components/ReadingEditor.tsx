@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { DeleteMeasurementButton } from '@/components/measurements/MeasurementActions';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useRecordId } from '@/hooks/useRecordId';
 import { useSaveOnce } from '@/hooks/useSave';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { saveReading } from '@/services/reading.service';
@@ -22,6 +23,7 @@ export function ReadingEditor({ subject }: { subject: ReadingFormSubject }): Rea
   const { isDirty, errors } = useFormState({ control: form.control });
   const disableGuard = useDiscardGuard(isDirty);
   const isEditing = 'id' in subject;
+  const recordId = useRecordId(isEditing ? subject.id : null);
   const announceSavedReading = useAnnounceSavedReading(!isEditing && !subject.isSecondReading);
 
   function closeScreen(): void {
@@ -30,7 +32,7 @@ export function ReadingEditor({ subject }: { subject: ReadingFormSubject }): Rea
   }
 
   const submitForm = form.handleSubmit((values) => {
-    if (!runSave(() => saveReading(values, isEditing ? subject.id : undefined))) return;
+    if (!runSave(() => saveReading(values, recordId))) return;
     closeScreen();
     announceSavedReading(values);
   });

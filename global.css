@@ -21,6 +21,7 @@
 }
 
 @theme inline static {
+  --color-track: var(--track);
   --color-salt: var(--salt);
   --color-salt-over: var(--salt-over);
   --color-systolic: var(--accent);
@@ -53,6 +54,7 @@
       --fill: #ececee;
       --default: #ececee;
       --segment: #ffffff;
+      --track: #92929b;
       --separator: #e4e4e7;
       --foreground: #18181b;
       --muted: #5f5f68;
@@ -79,6 +81,7 @@
       --fill: #27272a;
       --default: #27272a;
       --segment: #46464c;
+      --track: #66666f;
       --separator: #2c2c30;
       --foreground: #fcfcfc;
       --muted: #a5a5ae;

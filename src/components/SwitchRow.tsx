@@ -12,6 +12,7 @@ interface SwitchRowProps extends Pick<ListRowContentProps, 'title' | 'descriptio
 
 /** A list row that acts as one switch, for touch and for screen readers. */
 export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactElement {
+  const trackColors: [string, string] = [useColor('track'), useColor('accent')];
   const thumbColor = useColor('white');
 
   function toggleValue(): void {
@@ -35,6 +36,7 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): Reac
         tabIndex={-1}
         isSelected={value}
         onSelectedChange={toggleValue}
+        animation={{ backgroundColor: { value: trackColors } }}
         className="h-8 w-14"
       >
         <Switch.Thumb

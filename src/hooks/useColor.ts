@@ -5,6 +5,7 @@ export type ColorToken =
   | 'background'
   | 'surface'
   | 'fill'
+  | 'track'
   | 'separator'
   | 'foreground'
   | 'muted'

@@ -5,7 +5,7 @@ import { PROFILE_ID } from '@/domain/profile';
 import type { Profile } from '@/domain/records';
 import { getRecords, saveRecords } from '@/stores/record.store';
 import { useDeviceAccountStore } from '@/stores/session.store';
-import { addWeight } from './weight.service';
+import { findLatestWeight, saveWeight } from './weight.service';
 
 export type ProfileValues = Omit<
   ProfileData,
@@ -18,10 +18,7 @@ export function getProfile(): Profile | null {
 
 /** Returns the weight that the profile shows: the latest entry, to 0.1 kg. */
 export function getCurrentWeightKg(): number | null {
-  const entry = getRecords('weightEntry').findLatest(
-    toLocalDate(new Date()),
-    ({ hidden }) => !hidden,
-  );
+  const entry = findLatestWeight(getRecords('weightEntry'), toLocalDate(new Date()));
   const kg = entry?.kg ?? getProfile()?.weightKg;
   return kg === undefined ? null : round(kg, 1);
 }
@@ -36,6 +33,6 @@ export function saveProfile(values: ProfileValues): void {
       useDeviceAccountStore.getState().disclaimerAcceptedAt ?? now.toISOString(),
     healthLinked: false,
   };
-  if (values.weightKg !== getCurrentWeightKg()) addWeight(values.weightKg, now);
+  if (values.weightKg !== getCurrentWeightKg()) saveWeight({ kg: values.weightKg, time: null });
   saveRecords('profile', [{ ...existingFields, ...values }]);
 }

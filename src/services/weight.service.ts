@@ -40,10 +40,6 @@ export function saveWeight({ kg, time }: WeightValues, id = generateId()): void 
   ]);
 }
 
-export function addWeight(kg: number, measuredAt: Date): void {
-  saveWeight({ kg, time: toMeasurementTime(measuredAt) });
-}
-
 export function findLatestWeight(reader: WeightReader, endDate: LocalDate): WeightEntry | null {
   return reader.findLatest(endDate, ({ hidden }) => !hidden);
 }

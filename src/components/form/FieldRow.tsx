@@ -1,7 +1,7 @@
 import { cn } from 'heroui-native/utils';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 
 /** Lays out short fields in equal columns, or one under another at a large text size. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {

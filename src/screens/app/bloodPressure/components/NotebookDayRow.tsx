@@ -10,7 +10,7 @@ import type { DayPeriod } from '@/domain/bloodPressure';
 import type { LocalDate } from '@/domain/localDate';
 import { listCountedReadings, type NotebookEntry } from '@/domain/notebook';
 import type { BpReading } from '@/domain/records';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/formatDate';
 import { formatPressure } from '@/i18n/formatNumber';

@@ -1,18 +1,15 @@
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
-import Moon from 'lucide-react-native/icons/moon';
-import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { PERIOD_ICONS } from '@/components/measurements/periodIcons';
 import { Text } from '@/components/Text';
 import { COLUMN_PERIODS, type ColumnPeriod } from '@/domain/notebook';
 import type { ColorToken } from '@/hooks/useColor';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import { MISSING_VALUE } from '@/i18n/formatNumber';
-
-const PERIOD_ICONS = { morning: Sunrise, evening: Moon };
 
 interface IconLabelProps {
   icon: LucideIcon;

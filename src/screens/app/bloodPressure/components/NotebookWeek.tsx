@@ -7,7 +7,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { isSameYear, listDates, type DateRange, type LocalDate } from '@/domain/localDate';
 import { listCountedReadings, type NotebookEntry } from '@/domain/notebook';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import { formatDate } from '@/i18n/formatDate';
 import { listNotebookEntries } from '@/services/reading.service';
 import { useRecords } from '@/stores/record.store';

@@ -9,7 +9,7 @@ import { FieldError } from '@/components/form/Field';
 import { Text } from '@/components/Text';
 import { PRESSURE_FIELDS, type PressureField } from '@/domain/bloodPressure';
 import { isAboveRange } from '@/domain/readingInput';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import { cancelListening } from '@/services/speech.service';
 import { changeNumberText, fillNumbers, type ReadingForm } from '../readingForm';
 import { PressureInput } from './PressureInput';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Text } from '@/components/Text';
 import type { PressureField } from '@/domain/bloodPressure';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import { validateFilledNumbers, type ReadingForm } from '../readingForm';
 
 /** The digits are large already, and three of them must fit a third of the card. */

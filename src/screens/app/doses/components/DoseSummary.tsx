@@ -2,7 +2,7 @@ import { cn } from 'heroui-native/utils';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 
 interface DoseSummaryProps {
   name: string;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { FieldError } from '@/components/form/Field';
 import { IconTile } from '@/components/IconTile';
 import { ListRowContent } from '@/components/List';
+import { PERIOD_ICONS } from '@/components/measurements/periodIcons';
 import { SwitchRow } from '@/components/SwitchRow';
 import { EVENING_START, MORNING_END, MORNING_START } from '@/domain/bloodPressure';
 import type { ClockTime } from '@/domain/localTime';
@@ -16,7 +17,6 @@ import { useSave } from '@/hooks/useSave';
 import { formatTime } from '@/i18n/formatDate';
 import { setMeasurementReminder } from '@/services/reminders/reminderPreferences.service';
 import { useReminderPreferenceStore } from '@/stores/reminder.store';
-import { TIMING_ICONS } from '../../medications/timingIcons';
 import { TimeButton } from './TimeButton';
 
 const FORMATTED_RANGES = {
@@ -43,7 +43,7 @@ export function MeasurementReminderRow({ period }: { period: MeasurementPeriod }
   return (
     <View>
       <SwitchRow
-        leading={<IconTile icon={TIMING_ICONS[period]} />}
+        leading={<IconTile icon={PERIOD_ICONS[period]} />}
         title={t(`reminders.settings.measurement.${period}`)}
         description={t('reminders.settings.measurementHint')}
         value={reminder.isEnabled}

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { isSameYear } from '@/domain/localDate';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import { formatDateRange } from '@/i18n/formatDate';
 import { useToday } from '@/stores/clock.store';
 import type { GraphPeriod } from '../hooks/useGraphPeriod';

@@ -9,7 +9,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import type { Chart } from '@/domain/chart';
 import { GRAPH_KINDS, type GraphKind } from '@/domain/graphs';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import { describeHeadline, describeRecordedDays } from '@/services/graphs/chartText';
 import { GRAPH_STYLES } from '../graphStyles';
 

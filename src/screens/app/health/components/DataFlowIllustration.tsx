@@ -11,7 +11,7 @@ import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import type { ColorToken } from '@/hooks/useColor';
 import { useHealthPlatform } from '@/hooks/useHealthPlatform';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 
 /** Shows how a reading travels from the monitor, through the health platform, to the app. */
 export function DataFlowIllustration(): ReactElement {

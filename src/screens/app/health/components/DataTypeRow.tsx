@@ -11,7 +11,7 @@ import { LIST_ROW_CLASS_NAME } from '@/components/List';
 import { Text } from '@/components/Text';
 import type { HealthDataType, ReadPermission } from '@/domain/health/access';
 import type { ColorToken } from '@/hooks/useColor';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 
 const TYPE_ICONS: Record<HealthDataType, { icon: LucideIcon; color: ColorToken }> = {
   bloodPressure: { icon: HeartPulse, color: 'systolic' },

@@ -7,7 +7,7 @@ import { Card, CardHeader } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { WRITE_COUNT_KEYS } from '@/domain/health/importResult';
 import { useHealthPlatform } from '@/hooks/useHealthPlatform';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import { formatImportNotes } from '@/i18n/formatImportResult';
 import { formatNumber } from '@/i18n/formatNumber';
 import { useImportHistory } from '../hooks/useImportHistory';

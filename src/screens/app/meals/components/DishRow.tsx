@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { computeNutrientTotals } from '@/domain/nutrition';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import { formatPercent, formatSalt } from '@/i18n/formatNumber';
 import { joinDetails } from '@/i18n/joinDetails';
 import { formatPortion, getSourceKey } from '../formatMeal';

@@ -7,9 +7,8 @@ import { LIST_ROW_CLASS_NAME } from '@/components/List';
 import { Text } from '@/components/Text';
 import { computeNutrientTotals } from '@/domain/nutrition';
 import type { Meal } from '@/domain/records';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText, useIsNarrow } from '@/hooks/useTextWidth';
 import { formatSalt } from '@/i18n/formatNumber';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 import { MealThumbnail } from './MealPhoto';
 
 interface MealRowProps {

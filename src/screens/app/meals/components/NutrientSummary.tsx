@@ -5,10 +5,9 @@ import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import { OPTIONAL_NUTRIENTS, type Nutrients } from '@/domain/nutrition';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText, useIsNarrow } from '@/hooks/useTextWidth';
 import { formatQuantity, formatSalt, MISSING_VALUE } from '@/i18n/formatNumber';
 import { OPTIONAL_AMOUNT_UNITS } from '../formatMeal';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 
 export function NutrientSummary({ nutrients }: { nutrients: Nutrients }): ReactElement {
   const { t } = useTranslation();

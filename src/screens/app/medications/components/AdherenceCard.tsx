@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { computeAdherence } from '@/domain/adherence';
 import { getRangeEndingOn, toLocalDate } from '@/domain/localDate';
 import type { Medication } from '@/domain/records';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useNow } from '@/stores/clock.store';
 import { useMedicationRecords } from '@/stores/medicationRecords';

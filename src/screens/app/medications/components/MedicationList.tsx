@@ -6,7 +6,7 @@ import { zTiming } from '@/api/generated/zod.gen';
 import { PressableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import type { Prescription } from '@/domain/schedules';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import { MedicationSummary } from './MedicationSummary';
 
 function getFirstTimingIndex({ schedule }: Prescription): number {

@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { isSameYear, type LocalDate } from '@/domain/localDate';
 import type { MedicationSchedule } from '@/domain/records';
 import { listDoseTimes, type Prescription } from '@/domain/schedules';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import { formatDate, formatTime } from '@/i18n/formatDate';
 import { formatDose, formatSchedule } from '@/i18n/formatSchedule';
 import { joinDetails } from '@/i18n/joinDetails';

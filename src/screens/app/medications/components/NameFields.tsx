@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { TextField } from '@/components/form/TextField';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import type { MedicationFormControl, MedicationFormInput } from '../medicationForm';
 
 const MAX_SINGLE_LINE_LENGTH = 24;

@@ -1,15 +1,13 @@
-import Moon from 'lucide-react-native/icons/moon';
-import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
+import { PERIOD_ICONS } from '@/components/measurements/periodIcons';
 import { Text } from '@/components/Text';
 import type { Figure } from '@/services/report/figure';
 import type { AverageText, ReportText } from '@/services/report/reportText';
 
-const PERIOD_ICONS = { morning: Sunrise, evening: Moon };
 /** Fits "188/112". On a narrower card the two averages stack. */
 const MIN_COLUMN_WIDTH = 142;
 

@@ -2,7 +2,7 @@ import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import type { Figure } from '@/services/report/figure';
 
 interface FigureRowProps {

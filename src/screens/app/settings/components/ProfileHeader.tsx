@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListCard, ListRow } from '@/components/List';
 import { Text } from '@/components/Text';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import { useProfile, useSaltTarget } from '@/hooks/useProfile';
 import { formatSalt } from '@/i18n/formatNumber';
 import { useDeviceAccountStore } from '@/stores/session.store';

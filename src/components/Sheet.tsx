@@ -2,7 +2,7 @@ import { BottomSheet, type BottomSheetRef } from 'heroui-native/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useColor } from '@/hooks/useColor';
 import { showDiscardDialog } from './discardDialog';
 import { IconButton } from './IconButton';
@@ -56,6 +56,10 @@ export function Sheet({
       initialDetentIndex={0}
       cornerRadius={28}
       scrollableRef={scrollRef}
+      // Lets tall content shrink to the sheet and scroll.
+      style={{ flex: 1 }}
+      // Only an absolute footer rises with the keyboard.
+      footerOptions={{ position: 'absolute' }}
       // The footer's slot includes the bottom inset, through which scrolling content would show.
       footerStyle={{ backgroundColor }}
       dismissible={!hasUnsavedChanges}
@@ -63,14 +67,14 @@ export function Sheet({
       onDismissAttempt={requestClose}
       onDidDismiss={onClosed}
     >
-      <BottomSheet.Content className="px-0">
+      <BottomSheet.Content className="flex-1 px-0">
         <BottomSheet.Header isSticky className="flex-row items-center gap-3 pb-2">
           <BottomSheet.Title className="flex-1 text-xl font-bold tracking-tight">
             {title}
           </BottomSheet.Title>
           <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
         </BottomSheet.Header>
-        <BottomSheet.Body>
+        <BottomSheet.Body className="flex-1">
           <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
@@ -82,8 +86,6 @@ export function Sheet({
         {footer ? (
           <BottomSheet.Footer isSticky className="gap-2 pt-3">
             {footer}
-            {/* Covers the content that scrolls through the bottom safe area. */}
-            <View className="absolute inset-x-0 top-full bg-overlay pb-safe" />
           </BottomSheet.Footer>
         ) : null}
       </BottomSheet.Content>

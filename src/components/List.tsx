@@ -14,7 +14,7 @@ export const LIST_ROW_CLASS_NAME = 'min-h-16 flex-row items-center gap-3 px-4 py
 export function ListCard({ children }: { children: ReactNode }): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <ListGroup className="px-0 py-1">
+    <ListGroup className="px-0 pt-1 pb-1">
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider className="mx-4" />}

@@ -43,7 +43,7 @@ export function ReadingDetailFields({ form }: { form: ReadingForm }): ReactEleme
             }))}
             value={arm.field.value}
             onChange={arm.field.onChange}
-            className="grow"
+            className="grow basis-28"
           />
         }
       />

@@ -24,7 +24,7 @@ export function DoseSection({
     <View className="gap-2 px-4 py-3.5">
       <View className="flex-row flex-wrap items-center gap-2">
         <Icon icon={icon} color="muted" size={18} />
-        <View className="shrink grow basis-28 flex-row flex-wrap gap-x-2">
+        <View className="grow basis-28 flex-row flex-wrap gap-x-2">
           <Text variant="secondary" role="heading" className="shrink font-medium">
             {title}
           </Text>

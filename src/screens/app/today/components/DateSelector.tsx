@@ -28,7 +28,7 @@ export function DateSelector({ date, onChange }: DateSelectorProps): ReactElemen
   return (
     <View className="-mt-2.5 gap-1">
       <View className="flex-row flex-wrap items-center gap-x-2">
-        <Text variant="strong" role="heading" className="shrink grow pl-1">
+        <Text variant="strong" role="heading" className="max-w-full grow pl-1">
           {formatHeading(date, today)}
         </Text>
         {date !== today && (

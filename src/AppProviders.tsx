@@ -1,9 +1,10 @@
 import { HeroUINativeProvider, type HeroUINativeConfig } from 'heroui-native/provider';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DialogHost } from '@/components/Dialog';
+import { DialogHost, useIsDialogOpen } from '@/components/Dialog';
 import '@/i18n';
 
 /** Keeps a toast above the tab bar and above a screen's footer. */
@@ -18,6 +19,7 @@ export interface AppProvidersProps {
 
 function ComponentProvider({ animation, children }: AppProvidersProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isDialogOpen = useIsDialogOpen();
   const config: HeroUINativeConfig = {
     animation,
     textProps: { maxFontSizeMultiplier: MAX_FONT_SCALE },
@@ -27,7 +29,10 @@ function ComponentProvider({ animation, children }: AppProvidersProps): ReactEle
   };
   return (
     <HeroUINativeProvider config={config}>
-      {children}
+      {/* Keeps screen readers inside an open dialog. */}
+      <View collapsable={false} aria-hidden={isDialogOpen} className="flex-1">
+        {children}
+      </View>
       <DialogHost />
     </HeroUINativeProvider>
   );

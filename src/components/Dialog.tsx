@@ -26,6 +26,10 @@ export function closeDialog(): void {
   useDialogStore.setState({ request: null });
 }
 
+export function useIsDialogOpen(): boolean {
+  return useDialogStore((state) => state.request !== null);
+}
+
 function runAction(onPress: () => void): void {
   // A second tap can arrive while the dialog animates out.
   if (!useDialogStore.getState().request) return;
@@ -40,7 +44,7 @@ export function DialogHost(): ReactElement {
   const { height } = useWindowDimensions();
   return (
     <Dialog isOpen={request !== null} onOpenChange={closeDialog}>
-      <Dialog.Portal unstable_accessibilityContainerViewIsModal={request !== null}>
+      <Dialog.Portal>
         {/* Otherwise the second tap of a double tap would dismiss the dialog unread. */}
         <Dialog.Overlay isCloseOnPress={false} />
         <Dialog.Content isSwipeable={false} className="p-0">
@@ -52,7 +56,9 @@ export function DialogHost(): ReactElement {
             <Dialog.Title className="text-xl font-bold tracking-tight">
               {request?.title}
             </Dialog.Title>
-            <Dialog.Description className="mb-3">{request?.message}</Dialog.Description>
+            <Dialog.Description className="mb-3 text-foreground">
+              {request?.message}
+            </Dialog.Description>
             {request?.actions.map((action) => (
               <Button key={action.label} {...action} onPress={() => runAction(action.onPress)} />
             ))}

@@ -9,6 +9,7 @@ import { FieldError } from '@/components/form/Field';
 import { Text } from '@/components/Text';
 import { PRESSURE_FIELDS, type PressureField } from '@/domain/bloodPressure';
 import { isAboveRange } from '@/domain/readingInput';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsLargeText } from '@/hooks/useTextWidth';
 import { cancelListening } from '@/services/speech.service';
 import { changeNumberText, fillNumbers, type ReadingForm } from '../readingForm';
@@ -26,6 +27,8 @@ export function PressureFields({ form, autoFocus }: PressureFieldsProps): ReactE
   const values = useWatch({ control: form.control });
   const { errors } = useFormState({ control: form.control });
   const messages = [errors.systolic?.message, errors.diastolic?.message, errors.pulse?.message];
+  const isAnyAboveRange = PRESSURE_FIELDS.some((name) => isAboveRange(name, values[name] ?? ''));
+  useAnnouncement(isAnyAboveRange ? t('bloodPressure.veryHigh.message') : undefined);
   // `form.setFocus` waits for a timer, during which the next digit could reach the wrong field.
   const inputsRef = useRef(new Map<PressureField, TextInput | null>());
 
@@ -53,7 +56,7 @@ export function PressureFields({ form, autoFocus }: PressureFieldsProps): ReactE
       {uniq(messages.filter(Boolean)).map((message) => (
         <FieldError key={message} message={message} />
       ))}
-      {PRESSURE_FIELDS.some((name) => isAboveRange(name, values[name] ?? '')) && (
+      {isAnyAboveRange && (
         <View accessible role="alert" aria-live="polite" className="rounded-2xl bg-warning/10 p-4">
           <Text>{t('bloodPressure.veryHigh.message')}</Text>
         </View>

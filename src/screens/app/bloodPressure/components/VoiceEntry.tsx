@@ -10,6 +10,7 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import type { PressureValues } from '@/domain/bloodPressure';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ColorToken } from '@/hooks/useColor';
 import { useVoiceEntry } from '../hooks/useVoiceEntry';
 import { ListeningPanel } from './ListeningPanel';
@@ -21,6 +22,7 @@ interface VoiceMessageProps {
 }
 
 function VoiceMessage({ icon, color, message }: VoiceMessageProps): ReactElement {
+  useAnnouncement(message);
   return (
     <View accessible role="alert" aria-live="polite" className="flex-row justify-center gap-1.5">
       <Icon icon={icon} color={color} size={20} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { STATUS_ACTIONS } from '../hooks/useHealthAction';
 import { useHealthConnection } from '../hooks/useHealthConnection';
 import { useImportHistory } from '../hooks/useImportHistory';
@@ -12,6 +13,7 @@ import { HealthActionButton } from './HealthActionButton';
 export function StatusCard(): ReactElement {
   const { status, icon, color, title, message } = useHealthConnection();
   const { lastCheckedText } = useImportHistory();
+  useAnnouncement(title);
   const actionNames = STATUS_ACTIONS[status];
   return (
     <Card className="pt-6">

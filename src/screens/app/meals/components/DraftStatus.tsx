@@ -8,6 +8,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text, type TextProps } from '@/components/Text';
 import { isAwaitingEstimate, type MealDraft } from '@/domain/mealDrafts';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColor } from '@/hooks/useColor';
 import { useIsOnline } from '@/stores/network.store';
 
@@ -31,6 +32,8 @@ export function DraftStatus({ draft, variant }: DraftStatusProps): ReactElement 
   const status = isAwaitingEstimate(draft) && !isOnline ? 'waiting' : draft.status;
   const { icon, color: colorToken } = STATUS_STYLES[status];
   const color = useColor(colorToken);
+  const label = t(`meals.draft.statuses.${status}`);
+  useAnnouncement(label);
   return (
     <View aria-live="polite" className="flex-row items-center gap-1.5">
       {icon ? (
@@ -39,7 +42,7 @@ export function DraftStatus({ draft, variant }: DraftStatusProps): ReactElement 
         <ActivityIndicator aria-hidden color={color} />
       )}
       <Text variant={variant} className="shrink font-semibold" style={{ color }}>
-        {t(`meals.draft.statuses.${status}`)}
+        {label}
       </Text>
     </View>
   );

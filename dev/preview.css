@@ -37,3 +37,12 @@ textarea {
 body > div > img {
   display: inline;
 }
+
+/* CSS has no `box-none`, so the toasts' full-screen container would take every tap. */
+.pointer-events-box-none {
+  pointer-events: none;
+}
+
+.pointer-events-box-none > * > * {
+  pointer-events: auto;
+}

@@ -1,27 +1,25 @@
 import { Toast, useToast } from 'heroui-native/toast';
-import { AccessibilityInfo, Pressable } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { Text } from '@/components/Text';
+import { ToastAction, type ToastActionProps } from '@/components/ToastAction';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 10_000;
 
-interface ToastAction {
-  label: string;
-  onPress: () => void;
-}
-
-export type ShowToast = (message: string, action?: ToastAction) => void;
+export type ShowToast = (message: string, action?: ToastActionProps) => void;
 
 /** Returns a function that shows a short message, which outlives the calling screen. */
 export function useShowToast(): ShowToast {
   const { toast } = useToast();
 
-  function runAction(action: ToastAction): void {
+  function runAction(action: ToastActionProps): void {
     toast.hide('all');
     action.onPress();
   }
 
   return (message, action) => {
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(message);
     toast.hide('all');
     toast.show({
@@ -33,16 +31,7 @@ export function useShowToast(): ShowToast {
           className="flex-row flex-wrap items-center justify-between gap-x-4 bg-foreground px-5 py-1"
         >
           <Text className="shrink py-3 font-medium text-background">{message}</Text>
-          {action && (
-            <Pressable
-              role="button"
-              onPress={() => runAction(action)}
-              className="max-w-full py-3 active:opacity-60"
-              hitSlop={12}
-            >
-              <Text className="font-bold text-background underline">{action.label}</Text>
-            </Pressable>
-          )}
+          {action && <ToastAction label={action.label} onPress={() => runAction(action)} />}
         </Toast>
       ),
     });

@@ -10,7 +10,7 @@ export async function renderApp() {
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name });
+  const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(control));
 }
 

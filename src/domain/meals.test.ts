@@ -1,6 +1,12 @@
 import { zMealData } from '@/api/generated/zod.gen';
 import { buildDish, buildMeal } from '@test/support/builders';
-import { getDefaultSlot, listRecentDishes, listRecentMeals, MAX_DISH_COUNT } from './meals';
+import {
+  getDefaultMealTime,
+  getDefaultSlot,
+  listRecentDishes,
+  listRecentMeals,
+  MAX_DISH_COUNT,
+} from './meals';
 
 function buildDishes(...names: string[]) {
   return names.map((name) => buildDish({ name }));
@@ -53,4 +59,13 @@ describe('listRecentDishes', () => {
 
     expect(listRecentDishes(meals, ' White rice ')).toMatchObject([{ name: 'Rice, white' }]);
   });
+});
+
+it.each([
+  ['today', '2027-01-09', '2027-01-09T09:00:00.000Z'],
+  ['an earlier date', '2027-01-08', '2027-01-08T19:00:00.000Z'],
+])('returns the default time of a dinner for %s', (_title, date, expected) => {
+  const { eatenAt } = getDefaultMealTime(date, 'dinner', new Date('2027-01-09T09:00:00Z'));
+
+  expect(eatenAt).toBe(expected);
 });

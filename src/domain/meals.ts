@@ -1,8 +1,10 @@
 import { partition, uniqBy } from 'es-toolkit/array';
 import type { Dish, MealSlot } from '@/api/generated/types.gen';
+import { toLocalDate, type LocalDate } from './localDate';
 import {
   getRecordedDateTime,
   getUtcOffsetMinutes,
+  toInstant,
   type ClockTime,
   type LocalDateTime,
 } from './localTime';
@@ -21,6 +23,13 @@ const SLOT_START_TIMES: [ClockTime, MealSlot][] = [
   ['22:00', 'snack'],
 ];
 
+const TYPICAL_SLOT_TIMES: Record<MealSlot, ClockTime> = {
+  breakfast: '08:00',
+  lunch: '12:30',
+  snack: '15:30',
+  dinner: '19:00',
+};
+
 export type MealTime = Pick<Meal, 'eatenAt' | 'utcOffsetMinutes'>;
 /** What is known about a meal before its photo or dishes. */
 export type MealContext = MealTime & Pick<Meal, 'slot'>;
@@ -29,7 +38,10 @@ export function getDefaultSlot(time: ClockTime): MealSlot {
   return SLOT_START_TIMES.findLast(([startTime]) => startTime <= time)?.[1] ?? 'snack';
 }
 
-export function toMealTime(instant: Date): MealTime {
+/** A meal added for today is eaten now; one for an earlier date, at its slot's typical time. */
+export function getDefaultMealTime(date: LocalDate, slot: MealSlot, now: Date): MealTime {
+  const instant =
+    date < toLocalDate(now) ? toInstant({ date, time: TYPICAL_SLOT_TIMES[slot] }) : now;
   return { eatenAt: instant.toISOString(), utcOffsetMinutes: getUtcOffsetMinutes(instant) };
 }
 

@@ -2,6 +2,7 @@ import { memoize } from 'es-toolkit/function';
 import { countDaysBetween, isSameYear, type DateRange, type LocalDate } from '@/domain/localDate';
 import type { ClockTime, LocalDateTime } from '@/domain/localTime';
 import { i18n } from '.';
+import { joinDetails } from './joinDetails';
 import { locale, uses24HourClock } from './locale';
 
 const FORMAT_OPTIONS = {
@@ -50,6 +51,11 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
     default:
       return formatDate(date, isSameYear(date, today) ? 'monthDay' : 'monthDayYear');
   }
+}
+
+/** Returns "Saved · Yesterday", or `message` alone when `date` is today. */
+export function appendOtherDate(message: string, date: LocalDate, today: LocalDate): string {
+  return joinDetails(message, date !== today && formatRelativeDate(date, today));
 }
 
 export function formatRelativeDateTime({ date, time }: LocalDateTime, today: LocalDate): string {

@@ -8,6 +8,7 @@ import {
   pickDateTime,
   pressButton,
   selectOption,
+  setPhoneTime,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { getGraphPoints, openGraph } from './support/graphs';
@@ -146,6 +147,17 @@ test('a reading added while a past date is selected belongs to that date', async
   await expect
     .poll(() => session.pullRecords('bpReading'))
     .toMatchObject([{ measuredAt: expect.stringContaining(getPastDate(3)) }]);
+});
+
+test('a past date is no longer selected when the app is reopened later', async ({ page }) => {
+  await setPhoneTime(page, `${getPastDate(1)}T12:00Z`);
+  await pressButton(page, 'Calendar');
+  await pickDateTime(page, getPastDate(3));
+  await expect(getButton(page, 'Back to today')).toBeVisible();
+
+  await setPhoneTime(page, `${getPastDate(1)}T20:00Z`);
+
+  await expect(getButton(page, 'Back to today')).toBeHidden();
 });
 
 test('188/112/104 and Save fit above the keyboard at 320 dp and 200% text', async ({ page }) => {

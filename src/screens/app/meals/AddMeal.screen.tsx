@@ -8,8 +8,8 @@ import type { Dish } from '@/api/generated/types.gen';
 import { ActionTile } from '@/components/ActionTile';
 import { Badge } from '@/components/Badge';
 import { toLocalDate, type LocalDate } from '@/domain/localDate';
-import { getDefaultEntryInstant, toClockTime } from '@/domain/localTime';
-import { getDefaultSlot, toMealTime, type MealContext } from '@/domain/meals';
+import { toClockTime } from '@/domain/localTime';
+import { getDefaultMealTime, getDefaultSlot, type MealContext } from '@/domain/meals';
 import { formatRelativeDate } from '@/i18n/formatDate';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { createMeal } from '@/services/meals/meal.service';
@@ -30,7 +30,7 @@ export function AddMealScreen({ route }: StaticScreenProps<{ date: LocalDate }>)
   const { isCreating, startDraft } = useDraftCreation();
 
   function getMealContext(): MealContext {
-    return { slot, ...toMealTime(getDefaultEntryInstant(date, new Date())) };
+    return { slot, ...getDefaultMealTime(date, slot, new Date()) };
   }
 
   function openNewMeal(dishes: Dish[]): void {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionTile } from '@/components/ActionTile';
 import type { LocalDate } from '@/domain/localDate';
+import { getDayTarget } from '@/domain/notebook';
 
 export function AddReadingTile({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation();
@@ -12,7 +13,7 @@ export function AddReadingTile({ date }: { date: LocalDate }): ReactElement {
     <ActionTile
       icon={HeartPulse}
       label={t('today.addReading')}
-      onPress={() => navigation.navigate('Reading', { date })}
+      onPress={() => navigation.navigate('Reading', getDayTarget(date, new Date()))}
     />
   );
 }

@@ -2,9 +2,11 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { showDialog } from '@/components/Dialog';
 import { needsVeryHighMessage } from '@/domain/bloodPressure';
-import { getRepeatTarget } from '@/domain/measurementTime';
+import { getMeasurementDateTime, getRepeatTarget } from '@/domain/measurementTime';
 import { useShowToast } from '@/hooks/useShowToast';
+import { appendOtherDate } from '@/i18n/formatDate';
 import type { ReadingValues } from '@/services/reading.service';
+import { useToday } from '@/stores/clock.store';
 import type { NewReadingTarget } from '../readingForm';
 
 /** Returns a function that confirms a save: with a toast, or with the very-high message. */
@@ -14,6 +16,7 @@ export function useAnnounceSavedReading(
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useShowToast();
+  const today = useToday();
 
   function openSecondReading({ time }: ReadingValues): void {
     const target: NewReadingTarget = {
@@ -36,7 +39,8 @@ export function useAnnounceSavedReading(
         cancelLabel: t('common.close'),
       });
     } else {
-      showToast(t('bloodPressure.form.saved'), actions[0]);
+      const date = values.time ? getMeasurementDateTime(values.time).date : today;
+      showToast(appendOtherDate(t('bloodPressure.form.saved'), date, today), actions[0]);
     }
   };
 }

@@ -8,8 +8,7 @@ import type { Meal } from '@/domain/records';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSaveOnce } from '@/hooks/useSave';
 import { useShowToast } from '@/hooks/useShowToast';
-import { formatRelativeDate } from '@/i18n/formatDate';
-import { joinDetails } from '@/i18n/joinDetails';
+import { appendOtherDate } from '@/i18n/formatDate';
 import { generateId } from '@/platform/ids';
 import { saveMeal } from '@/services/meals/meal.service';
 import { useToday } from '@/stores/clock.store';
@@ -87,7 +86,7 @@ export function useMealEditor({
     if (!runSave(() => saveMeal({ ...meal, dishes }))) return;
     const { date } = getMealDateTime(meal);
     const message = t('meals.editor.saved', { slot: t(`meals.slots.${meal.slot}`) });
-    showToast(joinDetails(message, date !== today && formatRelativeDate(date, today)));
+    showToast(appendOtherDate(message, date, today));
     leaveEditor();
   }
 

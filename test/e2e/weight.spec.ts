@@ -68,3 +68,15 @@ test('a hidden imported weight leaves Today', async ({ page, session }) => {
 
   await expect(getButton(page, 'Weight –')).toBeVisible();
 });
+
+test('a weight that may be in pounds is saved only after a question', async ({ page, session }) => {
+  await openApp(page, session);
+  await pressButton(page, 'Add weight');
+  await getField(page, 'Weight').fill('157');
+
+  await pressButton(page, 'Save');
+  await expect(getText(page, 'Is 157 kg right?')).toBeVisible();
+  await pressButton(page, 'Yes, save it');
+
+  await expect.poll(() => session.pullRecords('weightEntry')).toMatchObject([{ kg: 157 }]);
+});

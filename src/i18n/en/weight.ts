@@ -4,6 +4,12 @@ export const weight = {
   edit: 'Edit weight',
   saved: 'Weight saved',
   lastEntry: 'Last: {{weight}} · {{date}}',
+  check: {
+    title: 'Is {{weight}} right?',
+    message: 'Your last weight was {{weight}}. Saltline uses kilograms, not pounds.',
+    confirm: 'Yes, save it',
+    cancel: 'Correct it',
+  },
   latest: 'Latest',
   change: {
     lower: '{{amount}} less than on {{date}}',

@@ -4,12 +4,13 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/List';
+import { confirmWeight } from '@/components/measurements/weightDialog';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSaveOnce } from '@/hooks/useSave';
 import { useShowToast } from '@/hooks/useShowToast';
 import { StackLayout } from '@/layouts/Stack.layout';
-import { saveProfile } from '@/services/profile.service';
+import { getCurrentWeightKg, saveProfile, type ProfileValues } from '@/services/profile.service';
 import { HealthConnectionCard } from '../health/components/HealthConnectionCard';
 import { DeleteAccountRow } from '../settings/components/DeleteAccountRow';
 import { useProfileForm } from './profileForm';
@@ -24,12 +25,16 @@ export function ProfileScreen(): ReactElement {
   const { isDirty } = useFormState({ control: form.control });
   const disableGuard = useDiscardGuard(isDirty);
 
-  const submitForm = form.handleSubmit((values) => {
+  function saveAndLeave(values: ProfileValues): void {
     if (!runSave(() => saveProfile(values))) return;
     showToast(t('profile.saved'));
     disableGuard();
     navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
-  });
+  }
+
+  const submitForm = form.handleSubmit((values) =>
+    confirmWeight(values.weightKg, getCurrentWeightKg(), () => saveAndLeave(values)),
+  );
 
   return (
     <StackLayout

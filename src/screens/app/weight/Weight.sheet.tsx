@@ -5,11 +5,16 @@ import { Button } from '@/components/Button';
 import { Divider } from '@/components/Divider';
 import { DeleteMeasurementButton } from '@/components/measurements/MeasurementActions';
 import { MeasurementTimeField } from '@/components/measurements/MeasurementTimeField';
+import { confirmWeight } from '@/components/measurements/weightDialog';
 import { Sheet, useSheetControl } from '@/components/Sheet';
+import { getMeasurementDateTime } from '@/domain/measurementTime';
 import { useRecordId } from '@/hooks/useRecordId';
 import { useSaveOnce } from '@/hooks/useSave';
 import { useShowToast } from '@/hooks/useShowToast';
-import { saveWeight } from '@/services/weight.service';
+import { appendOtherDate } from '@/i18n/formatDate';
+import { getCurrentWeightKg } from '@/services/profile.service';
+import { saveWeight, type WeightValues } from '@/services/weight.service';
+import { useToday } from '@/stores/clock.store';
 import { LastWeightHint, WeightInput } from './components/WeightInput';
 import { useWeightForm, type WeightFormSubject } from './weightForm';
 
@@ -22,6 +27,7 @@ export function WeightSheet({ subject, onClosed }: WeightSheetProps): ReactEleme
   const { t } = useTranslation();
   const sheet = useSheetControl();
   const showToast = useShowToast();
+  const today = useToday();
   const runSave = useSaveOnce();
   const form = useWeightForm(subject);
   const { isDirty } = useFormState({ control: form.control });
@@ -29,11 +35,16 @@ export function WeightSheet({ subject, onClosed }: WeightSheetProps): ReactEleme
   const isEditing = 'id' in subject;
   const recordId = useRecordId(isEditing ? subject.id : null);
 
-  const submitForm = form.handleSubmit((values) => {
+  function saveAndClose(values: WeightValues): void {
     if (!runSave(() => saveWeight(values, recordId))) return;
     sheet.closeSheet();
-    showToast(t('weight.saved'));
-  });
+    const date = values.time ? getMeasurementDateTime(values.time).date : today;
+    showToast(appendOtherDate(t('weight.saved'), date, today));
+  }
+
+  const submitForm = form.handleSubmit((values) =>
+    confirmWeight(values.kg, isEditing ? null : getCurrentWeightKg(), () => saveAndClose(values)),
+  );
 
   return (
     <Sheet

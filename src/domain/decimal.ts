@@ -5,6 +5,16 @@ const ASCII_SEPARATORS: Record<string, string> = { '．': '.', '，': ',', '٫':
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const COMMA_GROUPED_PATTERN = /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
 const POINT_GROUPED_PATTERN = /^[1-9]\d{0,2}(\.\d{3})+(,\d+)?$/;
+/** "11/2" does not match: a whole number needs a space before a typed fraction. */
+const FRACTION_PATTERN = /^(?:(\d+)\b\s*)?([¼½¾]|\d\/\d)$/;
+const DECIMALS_BY_FRACTION: Record<string, string> = {
+  '¼': '25',
+  '1/4': '25',
+  '½': '5',
+  '1/2': '5',
+  '¾': '75',
+  '3/4': '75',
+};
 
 function convertCharacter(character: string): string {
   const codePoint = character.charCodeAt(0);
@@ -15,6 +25,13 @@ function convertCharacter(character: string): string {
 /** Replaces the digits and separators of other keypads with their ASCII forms. */
 export function normalizeDigits(text: string): string {
   return [...text].map(convertCharacter).join('');
+}
+
+/** Rewrites the fractions of a tablet: "1/2" gives "0.5" and "1½" gives "1.5". Keeps other text. */
+export function convertFractionToDecimal(text: string): string {
+  const [, whole = '0', fraction = ''] = FRACTION_PATTERN.exec(normalizeDigits(text.trim())) ?? [];
+  const decimals = DECIMALS_BY_FRACTION[fraction];
+  return decimals ? `${whole}.${decimals}` : text;
 }
 
 /**

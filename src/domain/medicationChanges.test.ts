@@ -60,3 +60,12 @@ it('lists nothing for a medication that was stopped before its start date', () =
 
   expect(changes).toEqual([]);
 });
+
+it('lists no start in the range once an edit has moved the start date before it', () => {
+  const changes = listJanuaryChanges(
+    { effectiveDate: '2027-01-02' },
+    { effectiveDate: '2027-01-05', startDate: '2020-03-01' },
+  );
+
+  expect(changes).toEqual([]);
+});

@@ -19,6 +19,14 @@ function getFirstDate({ effectiveDate, startDate, stopped }: MedicationSchedule)
   return !stopped && startDate > effectiveDate ? startDate : effectiveDate;
 }
 
+/** A later edit can correct the start of a medication to an earlier date. */
+function getStartDate(first: MedicationSchedule, schedules: MedicationSchedule[]): LocalDate {
+  return schedules.reduce(
+    (earliest, { startDate }) => (startDate < earliest ? startDate : earliest),
+    getFirstDate(first),
+  );
+}
+
 /** A new reminder time is not a change of treatment. */
 function isSameTreatment(first: Regimen, second: Regimen): boolean {
   return (
@@ -51,7 +59,8 @@ export function listMedicationHistory(
   });
   return appliedSchedules.flatMap((schedule, index) => {
     const kind = getChangeKind(appliedSchedules[index - 1], schedule);
-    return kind ? { kind, date: getFirstDate(schedule), medication, schedule } : [];
+    const date = kind === 'started' ? getStartDate(schedule, schedules) : getFirstDate(schedule);
+    return kind ? { kind, date, medication, schedule } : [];
   });
 }
 

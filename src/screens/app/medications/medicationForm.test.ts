@@ -17,14 +17,26 @@ function parseInput(overrides: Partial<MedicationFormInput>) {
   });
 }
 
-it.each(['0.5', '0,5', '.5'])('reads the dose "%s" as a half', (dose) => {
+it.each(['0.5', '0,5', '.5', '1/2', '½'])('reads the dose "%s" as a half', (dose) => {
   expect(parseInput({ dose }).data?.regimen.dose).toBe(0.5);
+});
+
+it.each(['1 1/2', '1½'])('reads the dose "%s" as one and a half', (dose) => {
+  expect(parseInput({ dose }).data?.regimen.dose).toBe(1.5);
+});
+
+it.each([
+  ['tablet', false],
+  ['mg', true],
+])('for a dose of 50 with the unit %s, success is %s', (unit, expected) => {
+  expect(parseInput({ dose: '50', unit }).success).toBe(expected);
 });
 
 it.each<[keyof MedicationFormInput, unknown]>([
   ['dose', ''],
   ['dose', '0'],
   ['dose', '1.2.3'],
+  ['dose', '11/2'],
   ['name', ' '],
   ['name', 'a'.repeat(201)],
   ['unit', ''],

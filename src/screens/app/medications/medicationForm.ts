@@ -8,6 +8,7 @@ import {
   createOptionalTextSchema,
   createTextSchema,
 } from '@/components/form/fieldSchemas';
+import { convertFractionToDecimal } from '@/domain/decimal';
 import type { LocalDate } from '@/domain/localDate';
 import type { ClockTime } from '@/domain/localTime';
 import {
@@ -33,6 +34,10 @@ const DEFAULT_REMINDER_TIMES: AllReminderTimes = {
   bedtime: '22:00',
 };
 
+const COUNTED_UNITS = ['tablet', 'capsule'];
+/** A larger number of tablets or capsules is the strength, typed by mistake. */
+const MAX_COUNTED_DOSE = 12;
+
 const { shape } = zMedicationScheduleData;
 
 /** The form remembers a time for every timing. A regimen has only the chosen ones, in order. */
@@ -47,7 +52,10 @@ export const medicationFormSchema = z
     name: createTextSchema(zMedicationData.shape.name, i18n.t('medications.form.nameRequired')),
     brandName: createOptionalTextSchema(zMedicationData.shape.brandName.unwrap()),
     drugCode: zMedicationData.shape.drugCode,
-    dose: createNumberSchema({ label: i18n.t('medications.form.dose'), apiSchema: shape.dose }),
+    dose: z
+      .string()
+      .overwrite(convertFractionToDecimal)
+      .pipe(createNumberSchema({ label: i18n.t('medications.form.dose'), apiSchema: shape.dose })),
     unit: createTextSchema(shape.unit, i18n.t('medications.form.unitRequired')),
     frequency: shape.frequency,
     timings: z.array(z.enum(SCHEDULED_TIMINGS)),
@@ -59,6 +67,10 @@ export const medicationFormSchema = z
     when: () => true,
     path: ['timings'],
     error: i18n.t('medications.form.timingRequired'),
+  })
+  .refine(({ dose, unit }) => !COUNTED_UNITS.includes(unit) || dose <= MAX_COUNTED_DOSE, {
+    path: ['dose'],
+    error: i18n.t('medications.form.doseTooHigh', { max: MAX_COUNTED_DOSE }),
   })
   .transform(({ name, brandName, drugCode, ...fields }): MedicationValues => ({
     medication: { name, brandName, drugCode },

@@ -23,7 +23,7 @@ interface DoseFieldsProps {
 
 export function DoseFields({ control, autoFocus }: DoseFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { field: unitField } = useController({ control, name: 'unit' });
+  const { field: unitField } = useController({ control, name: 'unit', rules: { deps: 'dose' } });
   const [choice, setChoice] = useState<UnitChoice>(
     COMMON_UNITS.find((unit) => unit === unitField.value) ?? 'other',
   );

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Pill from 'lucide-react-native/icons/pill';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -28,6 +28,8 @@ interface MedicationFormProps {
   defaultValues: MedicationFormInput;
   write: (values: MedicationValues) => void;
   onSaved: () => void;
+  /** Shown above the fields. */
+  children?: ReactNode;
 }
 
 export function MedicationForm({
@@ -36,6 +38,7 @@ export function MedicationForm({
   defaultValues,
   write,
   onSaved,
+  children,
 }: MedicationFormProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useShowToast();
@@ -68,6 +71,7 @@ export function MedicationForm({
         </>
       }
     >
+      {children}
       {mode === 'add' && defaultValues.drugCode !== null ? (
         <ListCard>
           <ListRow

@@ -68,6 +68,7 @@ export function StartFields({ control, medicationId }: StartFieldsProps): ReactE
     <ListCard>
       <ListRow
         title={label}
+        description={medicationId ? undefined : t('medications.form.startDateHint')}
         trailing={
           <DateTimeTrigger
             mode="date"

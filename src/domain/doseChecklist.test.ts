@@ -46,8 +46,8 @@ describe('findTakenTime', () => {
     expect(findTakenTime(log)).toBe('08:04');
   });
 
-  it('returns null for a dose that was corrected on a later day', () => {
-    const log = buildDoseLog({ date: '2027-01-08', loggedAt: '2027-01-10T15:00:00Z' });
+  it('returns null for a dose that was corrected after its deadline', () => {
+    const log = buildDoseLog({ date: '2027-01-08', loggedAt: '2027-01-08T11:30:00Z' });
 
     expect(findTakenTime(log)).toBeNull();
   });

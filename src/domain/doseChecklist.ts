@@ -54,17 +54,16 @@ export function listAsNeededEntries(date: LocalDate, records: MedicationRecords)
   });
 }
 
-/** Null for a dose that was corrected on a later day, because its log holds the correction's time. */
+/** Null for a dose corrected after its deadline, because its log holds the correction's time. */
 export function findTakenTime({
   state,
-  date,
   loggedAt,
   scheduledFor,
   utcOffsetMinutes,
 }: DoseLog): ClockTime | null {
   if (state !== 'taken' || loggedAt === null) return null;
-  const logged = getRecordedDateTime(loggedAt, utcOffsetMinutes);
+
   const isAfterDeadline =
     scheduledFor !== null && hasDeadlinePassed(new Date(scheduledFor), new Date(loggedAt));
-  return isAfterDeadline && logged.date > date ? null : logged.time;
+  return isAfterDeadline ? null : getRecordedDateTime(loggedAt, utcOffsetMinutes).time;
 }

@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 import type { MedicationData } from '@/api/generated/types.gen';
+import { isResolved } from '@/domain/doses';
 import { toLocalDate, type LocalDate } from '@/domain/localDate';
 import { getUtcOffsetMinutes } from '@/domain/localTime';
 import { getRegimen, type Prescription, type Regimen } from '@/domain/schedules';
@@ -90,8 +91,11 @@ function listChildIds(type: 'medicationSchedule' | 'doseLog', medicationId: stri
     .map(({ id }) => id);
 }
 
+/** Counts the doses that the user marked taken or skipped. Reads all history. */
 export function countDoseLogs(medicationId: string): number {
-  return listChildIds('doseLog', medicationId).length;
+  return getRecords('doseLog')
+    .listAll()
+    .filter((log) => log.medicationId === medicationId && isResolved(log)).length;
 }
 
 /** Deletes a medication with its schedules and dose logs. */

@@ -30,7 +30,7 @@ export async function shareExport(): Promise<void> {
   const { account } = useDeviceAccountStore.getState();
   const json = { formatVersion: JSON_FORMAT_VERSION, exportedAt: now, account, records };
   const textsByFileName = {
-    ...mapValues(buildExportTables(records), (rows) => formatCsv(rows, locale)),
+    ...mapValues(buildExportTables(records, now), (rows) => formatCsv(rows, locale)),
     'records.json': JSON.stringify(json),
   };
   await getDependencies().fileSharer.shareFile({

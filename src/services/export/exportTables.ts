@@ -1,7 +1,8 @@
 import { round } from 'es-toolkit/math';
 import { lowerCase } from 'es-toolkit/string';
+import { listDoseHistory } from '@/domain/doseHistory';
 import { getRecordedDateTime } from '@/domain/localTime';
-import { computeNutrientTotals } from '@/domain/nutrition';
+import { computeNutrientTotals, OPTIONAL_NUTRIENTS } from '@/domain/nutrition';
 import type { MedicationSchedule, RecordType, StoredRecord } from '@/domain/records';
 import { i18n } from '@/i18n';
 import type { settings } from '@/i18n/en/settings';
@@ -17,14 +18,7 @@ type Tables = Record<string, CsvCell[][]>;
 const MAX_FRACTION_DIGITS = 4;
 const TIME_COLUMNS = ['date', 'time', 'utcOffset'] as const;
 const SOURCE_COLUMNS = ['source', 'sourceName', 'hidden'] as const;
-const NUTRIENT_COLUMNS = [
-  'saltG',
-  'potassiumMg',
-  'energyKcal',
-  'proteinG',
-  'fatG',
-  'carbG',
-] as const;
+const NUTRIENT_COLUMNS = ['saltG', ...OPTIONAL_NUTRIENTS] as const;
 
 function formatCell(value: Value): CsvCell {
   if (typeof value === 'boolean')
@@ -114,7 +108,11 @@ function buildMealTables(records: RecordsByType): Tables {
   };
 }
 
-function buildMedicationTables({ medication, medicationSchedule, doseLog }: RecordsByType): Tables {
+function buildMedicationTables(
+  { medication, medicationSchedule, doseLog }: RecordsByType,
+  now: Date,
+): Tables {
+  const records = { medications: medication, schedules: medicationSchedule, logs: doseLog };
   const namesById = new Map(medication.map(({ id, name }) => [id, name]));
   return {
     'medications.csv': buildTable(['name', 'brandName', 'drugCode'], medication),
@@ -148,7 +146,7 @@ function buildMedicationTables({ medication, medicationSchedule, doseLog }: Reco
         'loggedAt',
         'utcOffset',
       ],
-      doseLog.map((log) => {
+      listDoseHistory(records, now).map((log) => {
         const logged =
           log.loggedAt === null ? null : getRecordedDateTime(log.loggedAt, log.utcOffsetMinutes);
         return {
@@ -163,7 +161,7 @@ function buildMedicationTables({ medication, medicationSchedule, doseLog }: Reco
   };
 }
 
-export function buildExportTables(records: RecordsByType): Tables {
+export function buildExportTables(records: RecordsByType, now: Date): Tables {
   return {
     'profile.csv': buildTable(
       [
@@ -180,6 +178,6 @@ export function buildExportTables(records: RecordsByType): Tables {
     ),
     ...buildMeasurementTables(records),
     ...buildMealTables(records),
-    ...buildMedicationTables(records),
+    ...buildMedicationTables(records, now),
   };
 }

@@ -55,6 +55,15 @@ export function countRecordedDays(chart: Chart): number {
   return listRecordedIndexes(chart).length;
 }
 
+/** Today's total is still growing, so it would lower an average. It stays when it is the only one. */
+export function omitUnfinishedTotal(chart: Chart, today: LocalDate): Chart {
+  const [panel] = chart.panels;
+  if (QUANTITIES[panel.quantity].mark !== 'bar' || countRecordedDays(chart) === 1) return chart;
+  const [series] = panel.series;
+  const values = series.values.map((value, index) => (chart.dates[index] === today ? null : value));
+  return { ...chart, panels: [{ ...panel, series: [{ ...series, values }] }] };
+}
+
 /** `position` is a fractional date index. Returns null for a chart without values. */
 export function findNearestRecordedIndex(chart: Chart, position: number): number | null {
   return minBy(listRecordedIndexes(chart), (index) => Math.abs(index - position)) ?? null;

@@ -82,6 +82,8 @@ export const graphs = {
   recordedDays_other: '{{recordedCount}} of {{count}} days',
   averageOfDays_one: 'Average of {{count}} day',
   averageOfDays_other: 'Average of {{count}} days',
+  averageBeforeToday_one: 'Average of {{count}} day before today',
+  averageBeforeToday_other: 'Average of {{count}} days before today',
   averageOfMornings_one: 'Average of {{count}} morning',
   averageOfMornings_other: 'Average of {{count}} mornings',
   daysOverTarget_zero: 'None over target',

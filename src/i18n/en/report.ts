@@ -57,7 +57,6 @@ export const report = {
   regimen: '{{schedule}} ({{timings}})',
 
   salt: 'Daily salt (estimate)',
-  saltCoverage: 'Average, {{days}} logged',
   weight: 'Weight',
   steps: 'Average steps',
 

@@ -5,6 +5,7 @@ import {
   countRecordedDays,
   listOverTargetIndexes,
   listRecordedIndexes,
+  omitUnfinishedTotal,
   QUANTITIES,
   type Chart,
   type ChartPanel,
@@ -12,6 +13,7 @@ import {
   type Series,
   type SeriesName,
 } from '@/domain/chart';
+import type { LocalDate } from '@/domain/localDate';
 import { computeMean } from '@/domain/statistics';
 import { i18n } from '@/i18n';
 import { formatDate, type DateStyle } from '@/i18n/formatDate';
@@ -95,15 +97,17 @@ function describeWeightChange(chart: Chart): string | null {
 }
 
 /** The headline is the latest value for weight, and the mean otherwise. Null without values. */
-export function describeHeadline(chart: Chart): Headline | null {
-  const count = countRecordedDays(chart);
+export function describeHeadline(chart: Chart, today: LocalDate): Headline | null {
+  const averagedChart = omitUnfinishedTotal(chart, today);
+  const count = countRecordedDays(averagedChart);
   if (count === 0) return null;
 
   const [panel] = chart.panels;
+  const omitsToday = count < countRecordedDays(chart);
   const headline = {
-    figure: formatPanelMean(panel),
+    figure: formatPanelMean(averagedChart.panels[0]),
     unit: i18n.t(`graphs.quantities.${panel.quantity}.unit`),
-    coverage: i18n.t('graphs.averageOfDays', { count }),
+    coverage: i18n.t(omitsToday ? 'graphs.averageBeforeToday' : 'graphs.averageOfDays', { count }),
     detail: null,
   };
   switch (panel.quantity) {

@@ -5,6 +5,7 @@ import {
   type PeriodAverage,
 } from '@/domain/bloodPressure';
 import type { Chart } from '@/domain/chart';
+import type { LocalDate } from '@/domain/localDate';
 import { getRecordedDateTime } from '@/domain/localTime';
 import { computeAge } from '@/domain/profile';
 import type { BpReading } from '@/domain/records';
@@ -13,7 +14,7 @@ import { i18n } from '@/i18n';
 import { formatDate, formatDateRange, formatTime } from '@/i18n/formatDate';
 import { formatNumber, formatQuantity, formatWeight, MISSING_VALUE } from '@/i18n/formatNumber';
 import { joinDetails } from '@/i18n/joinDetails';
-import { describeHeadline, describeRecordedDays, formatMeanPressure } from '../graphs/chartText';
+import { describeHeadline, formatMeanPressure } from '../graphs/chartText';
 import type { Figure } from './figure';
 import {
   describeAdherence,
@@ -126,14 +127,13 @@ function describeExtremes(report: Report): Figure[] {
   ];
 }
 
-/** `coverage` replaces the wording that the chart's headline has on the Graphs tab. */
-function describeChartFigure(label: string, chart: Chart, coverage?: string): Figure {
-  const headline = describeHeadline(chart);
+function describeChartFigure(label: string, chart: Chart, today: LocalDate): Figure {
+  const headline = describeHeadline(chart, today);
   if (!headline) return { label, value: MISSING_VALUE, detail: i18n.t('graphs.noRecords') };
   return {
     label,
     value: headline.figure,
-    detail: joinDetails(coverage ?? headline.coverage, headline.detail),
+    detail: joinDetails(headline.coverage, headline.detail),
   };
 }
 
@@ -148,7 +148,6 @@ function describeMethod({ hiddenReadingCount }: Report): string {
 
 export function describeReport(report: Report): ReportText {
   const { salt, weight, steps } = report.charts;
-  const saltCoverage = i18n.t('report.saltCoverage', { days: describeRecordedDays(salt) });
   return {
     name: report.profile.name,
     profile: describeProfile(report),
@@ -164,9 +163,9 @@ export function describeReport(report: Report): ReportText {
     medicationChanges: describeMedicationChanges(report),
     adherence: describeAdherence(report.adherence),
     medications: report.medications.map(describeMedication),
-    salt: describeChartFigure(i18n.t('report.salt'), salt, saltCoverage),
-    weight: describeChartFigure(i18n.t('report.weight'), weight),
-    steps: describeChartFigure(i18n.t('report.steps'), steps, describeRecordedDays(steps)),
+    salt: describeChartFigure(i18n.t('report.salt'), salt, report.createdOn),
+    weight: describeChartFigure(i18n.t('report.weight'), weight, report.createdOn),
+    steps: describeChartFigure(i18n.t('report.steps'), steps, report.createdOn),
     method: describeMethod(report),
     createdOn: i18n.t('report.createdOn', { date: formatDate(report.createdOn, 'monthDayYear') }),
   };

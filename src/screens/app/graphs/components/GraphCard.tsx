@@ -8,6 +8,7 @@ import type { Chart } from '@/domain/chart';
 import type { GraphKind } from '@/domain/graphs';
 import { joinDetails } from '@/i18n/joinDetails';
 import { describeHeadline, type Headline } from '@/services/graphs/chartText';
+import { useToday } from '@/stores/clock.store';
 import type { GraphPeriod } from '../hooks/useGraphPeriod';
 import { EmptyGraph } from './EmptyGraph';
 import { GraphHeader } from './GraphHeader';
@@ -38,7 +39,7 @@ interface GraphCardProps {
 export function GraphCard({ kind, chart, period, children }: GraphCardProps): ReactElement {
   const { t } = useTranslation();
   const title = t(`graphs.titles.${kind}`);
-  const headline = describeHeadline(chart);
+  const headline = describeHeadline(chart, useToday());
   const plotHeight = chart.panels.length > 1 ? TWO_PANEL_PLOT_HEIGHT : PLOT_HEIGHT;
   return (
     <Card testID="graph-card">

@@ -11,6 +11,7 @@ import type { Chart } from '@/domain/chart';
 import { GRAPH_KINDS, type GraphKind } from '@/domain/graphs';
 import { useIsLargeText } from '@/hooks/useTextWidth';
 import { describeHeadline, describeRecordedDays } from '@/services/graphs/chartText';
+import { useToday } from '@/stores/clock.store';
 import { GRAPH_STYLES } from '../graphStyles';
 
 interface OverviewCardProps {
@@ -22,7 +23,7 @@ interface OverviewCardProps {
 function OverviewCard({ kind, chart, onPress }: OverviewCardProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const headline = describeHeadline(chart);
+  const headline = describeHeadline(chart, useToday());
   return (
     <PressableCard
       onPress={onPress}

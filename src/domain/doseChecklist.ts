@@ -40,6 +40,14 @@ export function listLastNightDoses(records: MedicationRecords, now: Date): Sched
     .filter(({ log }) => !log?.loggedAt || toLocalDate(new Date(log.loggedAt)) === today);
 }
 
+/** Returns the doses whose time has come and that are still pending. */
+export function listDueDoses(records: MedicationRecords, now: Date): ScheduledDose[] {
+  const today = toLocalDate(now);
+  return listDoses([shiftDate(today, -1), today], records, now).filter(
+    ({ state, scheduledFor }) => state === 'pending' && scheduledFor <= now,
+  );
+}
+
 export function listAsNeededEntries(date: LocalDate, records: MedicationRecords): AsNeededEntry[] {
   const asNeededLogs = sortBy(
     records.logs.filter((log) => log.date === date && log.timing === 'asNeeded'),

@@ -11,6 +11,7 @@ import {
   pickDateTime,
   pressButton,
   runInDeveloperMenu,
+  setLargeText,
   setPhoneTime,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -75,15 +76,46 @@ test(
   },
 );
 
-test('three doses take one tap', async ({ page, session }) => {
-  for (const name of ['Amlodipine', 'Losartan', 'Metformin'])
-    await pushMedication(session, name, { effectiveDate: DATE });
+test.describe('with three doses due', () => {
+  test.beforeEach(async ({ page, session }) => {
+    for (const name of ['Amlodipine', 'Losartan', 'Metformin']) {
+      await pushMedication(session, name, { effectiveDate: DATE });
+    }
+    await page.clock.setSystemTime(`${DATE}T08:05Z`);
+    await openApp(page, session);
+  });
+
+  test('one tap takes all of them, without scrolling', async ({ page }) => {
+    const button = getButton(page, 'All taken: 3 doses due now');
+    await expect(button).toBeInViewport({ ratio: 1 });
+
+    const tapCount = await countTaps(page, () => button.click());
+
+    await expect(getText(page, '3 of 3 taken')).toBeVisible();
+    expect(tapCount).toBe(1);
+  });
+
+  test('Undo ignores the second tap of a double tap on All taken', async ({ page }) => {
+    await page.clock.pauseAt(`${DATE}T08:10Z`);
+
+    await pressButton(page, 'All taken');
+    await page.clock.runFor(400);
+
+    await expect(getButton(page, 'Undo')).toBeDisabled();
+  });
+});
+
+test('a 50-character name and Taken fit at 320 dp and 200% text', async ({ page, session }) => {
+  const name = 'Hydrochlorothiazide 12.5 mg / Candesartan 32 mg XL';
+  await pushMedication(session, name, { effectiveDate: DATE });
   await openApp(page, session);
 
-  const tapCount = await countTaps(page, () => pressButton(page, 'All taken'));
+  await setLargeText(page);
 
-  await expect(getText(page, '3 of 3 taken')).toBeVisible();
-  expect(tapCount).toBe(1);
+  for (const element of [getText(page, name), getButton(page, /^Taken/)]) {
+    await element.scrollIntoViewIfNeeded();
+    await expect(element).toBeInViewport({ ratio: 1 });
+  }
 });
 
 test('adherence follows the correction of a missed dose and its undo', async ({

@@ -8,6 +8,7 @@ import {
   pickDateTime,
   pressButton,
   selectOption,
+  setLargeText,
   setPhoneTime,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -161,8 +162,7 @@ test('a past date is no longer selected when the app is reopened later', async (
 });
 
 test('188/112/104 and Save fit above the keyboard at 320 dp and 200% text', async ({ page }) => {
-  await page.addStyleTag({ content: 'html:root { --font-scale: 2 !important }' });
-  await page.setViewportSize({ width: 320, height: 480 });
+  await setLargeText(page, 480);
   await pressButton(page, 'Add BP');
 
   await typeReading(page, '188112104');

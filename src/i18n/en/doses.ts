@@ -12,7 +12,14 @@ export const doses = {
   snoozedUntil: 'Snoozed until {{time}}',
   snoozed: 'Reminder snoozed',
   allTaken: 'All taken',
-  takenCount: '{{count}} doses marked as taken',
+  takenCount_one: 'Dose marked as taken',
+  takenCount_other: '{{count}} doses marked as taken',
+  due: {
+    title_one: 'Dose due now',
+    title_other: '{{count}} doses due now',
+    action_one: 'Taken',
+    action_other: 'All taken',
+  },
   logDose: 'Log a dose',
   timeTaken: 'When did you take it?',
 } as const;

@@ -74,6 +74,12 @@ export async function setPhoneTime(page: Page, instant: string) {
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 }
 
+/** Switches to a 320 dp phone with 200% text. */
+export async function setLargeText(page: Page, height = 844) {
+  await page.addStyleTag({ content: 'html:root { --font-scale: 2 !important }' });
+  await page.setViewportSize({ width: 320, height });
+}
+
 export async function runInDeveloperMenu(page: Page, steps: () => Promise<void>) {
   await getButton(page, 'Developer menu').dispatchEvent('click');
   await steps();

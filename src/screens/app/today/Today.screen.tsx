@@ -5,6 +5,7 @@ import { TabLayout } from '@/layouts/Tab.layout';
 import { AddReadingTile } from '../bloodPressure/components/AddReadingTile';
 import { PressureCard } from '../bloodPressure/components/PressureCard';
 import { DoseChecklist } from '../doses/components/DoseChecklist';
+import { DueDosesCard } from '../doses/components/DueDosesCard';
 import { StepsCard } from '../health/components/StepsCard';
 import { AddMealTile } from '../meals/components/AddMealTile';
 import { MealList } from '../meals/components/MealList';
@@ -23,6 +24,7 @@ export function TodayScreen(): ReactElement {
   return (
     <TabLayout title={t('common.appName')} scrollRef={scrollRef}>
       <DateSelector date={date} onChange={selectDate} />
+      <DueDosesCard date={date} />
       <SaltCard date={date} />
       <PressureCard date={date} />
       <View className="flex-row flex-wrap gap-3">

@@ -6,14 +6,12 @@ import { Button } from '@/components/Button';
 import type { DoseGroup } from '@/domain/doseChecklist';
 import { isResolved } from '@/domain/doses';
 import { toClockTime } from '@/domain/localTime';
-import { useSave } from '@/hooks/useSave';
-import { useShowToast } from '@/hooks/useShowToast';
 import { formatTime } from '@/i18n/formatDate';
 import { formatTimings } from '@/i18n/formatSchedule';
 import { joinDetails } from '@/i18n/joinDetails';
-import { logDoses, undoDoseLogs } from '@/services/dose.service';
 import { useNow } from '@/stores/clock.store';
 import { TIMING_ICONS } from '../../medications/timingIcons';
+import { useLogTaken } from '../hooks/useLogTaken';
 import { DoseSection } from './DoseSection';
 import { LoggedDoseRow } from './LoggedDoseRow';
 import { UnresolvedDoseRow } from './UnresolvedDoseRow';
@@ -29,20 +27,11 @@ export function DoseGroupSection({
 }: DoseGroupSectionProps): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const runSave = useSave();
-  const showToast = useShowToast();
+  const logTaken = useLogTaken();
   const timings = uniq(doses.map(({ timing }) => timing));
   const unresolvedIds = doses.filter((dose) => !isResolved(dose)).map(({ id }) => id);
   const isDue = scheduledFor <= now && doses.some(({ state }) => state === 'pending');
   const hasGroupButton = unresolvedIds.length > 1;
-
-  function logAllTaken(): void {
-    if (!runSave(() => logDoses(unresolvedIds, 'taken'))) return;
-    showToast(t('doses.takenCount', { count: unresolvedIds.length }), {
-      label: t('common.undo'),
-      onPress: () => runSave(() => undoDoseLogs(unresolvedIds)),
-    });
-  }
 
   const groupButton = (
     <Button
@@ -50,7 +39,7 @@ export function DoseGroupSection({
       variant={isDue ? 'primary' : 'secondary'}
 
       label={t('doses.allTaken')}
-      onPress={logAllTaken}
+      onPress={() => logTaken(unresolvedIds)}
     />
   );
   return (

@@ -5,6 +5,7 @@ import { mealRoutes } from '@/screens/app/meals/routes';
 import { medicationRoutes } from '@/screens/app/medications/routes';
 import { ProfileScreen } from '@/screens/app/profile/Profile.screen';
 import { reportRoutes } from '@/screens/app/report/routes';
+import { DeleteAccountScreen } from '@/screens/app/settings/DeleteAccount.screen';
 import { settingsRoutes } from '@/screens/app/settings/routes';
 import { ProfileSetupScreen } from '@/screens/onboarding/ProfileSetup.screen';
 import { RestoreScreen } from '@/screens/onboarding/Restore.screen';
@@ -32,6 +33,10 @@ export const RootStack = createNativeStackNavigator({
         ...reportRoutes,
         ...settingsRoutes,
       },
+    },
+    SignedIn: {
+      if: createStageHook('profileSetup', 'ready'),
+      screens: { DeleteAccount: DeleteAccountScreen },
     },
   },
 });

@@ -14,9 +14,9 @@ function useAppStage(): AppStage {
   return profile ? 'ready' : 'profileSetup';
 }
 
-/** Returns the hook for the `if` option of the screens that belong to `stage`. */
-export function createStageHook(stage: AppStage): () => boolean {
+/** Returns the hook for the `if` option of the screens that belong to `stages`. */
+export function createStageHook(...stages: AppStage[]): () => boolean {
   return function useIsAtStage(): boolean {
-    return useAppStage() === stage;
+    return stages.includes(useAppStage());
   };
 }

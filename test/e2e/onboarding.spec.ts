@@ -39,3 +39,15 @@ test('keeps the values of a setup step after going back to it', async ({ page })
 
   await expect(getField(page, 'Name')).toHaveValue('Test Patient');
 });
+
+test('deletes an account that has no profile yet', async ({ page }) => {
+  const session = await createApiSession();
+  await signIn(page, session.account.email);
+
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Delete my account');
+  await pressButton(page, 'Delete everything');
+
+  await expect(getButton(page, 'Sign in with email')).toBeVisible();
+  expect((await session.sendRequest('/account')).status).toBe(401);
+});

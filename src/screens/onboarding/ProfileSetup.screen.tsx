@@ -6,11 +6,11 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { useSaveOnce } from '@/hooks/useSave';
 import { StackLayout } from '@/layouts/Stack.layout';
-import { signOut } from '@/services/account/signOut.service';
 import { saveProfile } from '@/services/profile.service';
 import { HealthConnectionCard } from '../app/health/components/HealthConnectionCard';
 import { useProfileForm } from '../app/profile/profileForm';
 import { PROFILE_SECTIONS } from '../app/profile/profileSections';
+import { AccountOptions } from './components/AccountOptions';
 
 export function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation();
@@ -65,14 +65,7 @@ export function ProfileSetupScreen(): ReactElement {
         <Text className="text-muted">{t(`onboarding.setup.${name}`)}</Text>
       </View>
       <Fields form={form} />
-      {stepIndex === 0 && (
-        <Button
-          variant="ghost"
-          size="md"
-          label={t('onboarding.setup.changeAccount')}
-          onPress={() => void signOut()}
-        />
-      )}
+      {stepIndex === 0 && <AccountOptions />}
       {isLastStep && <HealthConnectionCard />}
     </StackLayout>
   );

@@ -1,5 +1,4 @@
 import { DataSourcesScreen } from './DataSources.screen';
-import { DeleteAccountScreen } from './DeleteAccount.screen';
 import { PrivacyScreen } from './Privacy.screen';
 import { SettingsScreen } from './Settings.screen';
 import { SyncScreen } from './Sync.screen';
@@ -9,5 +8,4 @@ export const settingsRoutes = {
   Sync: SyncScreen,
   Privacy: PrivacyScreen,
   DataSources: DataSourcesScreen,
-  DeleteAccount: DeleteAccountScreen,
 };

@@ -61,7 +61,7 @@ it('averages salt over the logged dates only', () => {
 
   expect(salt).toMatchObject({
     value: '6.4 g',
-    detail: 'Average, 2 of 14 days logged · 1 over target',
+    detail: 'Average of 2 days · 1 over target',
   });
 });
 
@@ -73,7 +73,7 @@ it('averages steps over the recorded dates only', () => {
 
   expect(describeRecords({ stepDays }).steps).toMatchObject({
     value: '6,851',
-    detail: '2 of 14 days',
+    detail: 'Average of 2 days',
   });
 });
 

@@ -4,6 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useColor, type ColorToken } from '@/hooks/useColor';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -30,7 +31,7 @@ export interface ButtonProps {
   className?: string;
 }
 
-/** A pill button that grows with its label. */
+/** A pill button that grows with its label. Its icon gives way at a large text size. */
 export function Button({
   label,
   onPress,
@@ -42,6 +43,7 @@ export function Button({
   accessibilityLabel,
   className,
 }: ButtonProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const color = useColor(CONTENT_COLORS[variant]);
   return (
     <HeroButton
@@ -57,7 +59,9 @@ export function Button({
       )}
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
-      {icon && !isLoading && <Icon icon={icon} color={CONTENT_COLORS[variant]} size={20} />}
+      {icon && !isLoading && !isLargeText && (
+        <Icon icon={icon} color={CONTENT_COLORS[variant]} size={20} />
+      )}
       <Text
         variant={size === 'lg' ? 'strong' : 'body'}
         className="shrink text-center font-semibold"

@@ -47,7 +47,7 @@ export function DialogHost(): ReactElement {
       <Dialog.Portal>
         {/* Otherwise the second tap of a double tap would dismiss the dialog unread. */}
         <Dialog.Overlay isCloseOnPress={false} />
-        <Dialog.Content isSwipeable={false} className="p-0">
+        <Dialog.Content isSwipeable={false} className="border border-separator p-0">
           <ScrollView
             bounces={false}
             style={{ maxHeight: height * MAX_HEIGHT_RATIO }}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorToken } from '@/hooks/useColor';
+import { useIsLargeText } from '@/hooks/useTextWidth';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -23,10 +24,11 @@ export function Notice({
   message,
   children,
 }: NoticeProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <View aria-live="polite" className="flex-row gap-3">
-        <IconTile icon={icon} color={color} />
+        {!isLargeText && <IconTile icon={icon} color={color} />}
         <View className="flex-1 gap-0.5">
           <Text className="font-semibold">{title}</Text>
           <Text variant="secondary">{message}</Text>

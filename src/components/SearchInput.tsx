@@ -1,4 +1,5 @@
 import { Input } from 'heroui-native/input';
+import { cn } from 'heroui-native/utils';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -29,7 +30,7 @@ export function SearchInput({ label, value, onChange, autoFocus }: SearchInputPr
         autoCorrect={false}
         returnKeyType="search"
         variant="secondary"
-        className="min-h-14 rounded-4xl bg-surface px-12 text-lg"
+        className={cn('min-h-14 rounded-4xl bg-surface px-12 text-lg', value === '' && 'pr-3')}
       />
       <View className="pointer-events-none absolute left-4">
         <Icon icon={Search} color="muted" />

@@ -35,8 +35,9 @@ export function formatDate(date: LocalDate, style: DateStyle): string {
   return getDateFormat(style).format(new Date(`${date}T00:00:00Z`));
 }
 
+/** No line break separates the time from "AM" or "PM". */
 export function formatTime(time: ClockTime): string {
-  return TIME_FORMAT.format(new Date(`1970-01-01T${time}:00Z`));
+  return TIME_FORMAT.format(new Date(`1970-01-01T${time}:00Z`)).replace(/\s/g, '\u00a0');
 }
 
 /** Returns "Today", "Yesterday", "Tomorrow" or a short date, with its year if that differs. */

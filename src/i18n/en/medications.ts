@@ -44,8 +44,8 @@ export const medications = {
     title: 'Doses taken',
     period: 'Last {{dayCount}} days',
     taken: '{{count}} taken',
-    skipped: '{{count}} skipped',
-    missed: '{{count}} missed',
+    skipped: '{{count}}\u00a0skipped',
+    missed: '{{count}}\u00a0missed',
     noneDue: 'No doses to count',
   },
 

@@ -7,7 +7,7 @@ import { Sparkline } from '@/components/charts/Sparkline';
 import { Icon } from '@/components/Icon';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
-import type { Chart } from '@/domain/chart';
+import { omitUnfinishedTotal, type Chart } from '@/domain/chart';
 import { GRAPH_KINDS, type GraphKind } from '@/domain/graphs';
 import { useIsLargeText } from '@/hooks/useTextWidth';
 import { describeHeadline, describeRecordedDays } from '@/services/graphs/chartText';
@@ -23,7 +23,8 @@ interface OverviewCardProps {
 function OverviewCard({ kind, chart, onPress }: OverviewCardProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const headline = describeHeadline(chart, useToday());
+  const today = useToday();
+  const headline = describeHeadline(chart, today);
   return (
     <PressableCard
       onPress={onPress}
@@ -40,7 +41,7 @@ function OverviewCard({ kind, chart, onPress }: OverviewCardProps): ReactElement
             <Text variant="secondary">{headline.unit}</Text>
           </View>
         )}
-        <Text variant="secondary">{describeRecordedDays(chart)}</Text>
+        <Text variant="secondary">{describeRecordedDays(omitUnfinishedTotal(chart, today))}</Text>
       </View>
       {headline && <Sparkline chart={chart} />}
     </PressableCard>

@@ -31,25 +31,27 @@ export function DateSelector({ date, onChange }: DateSelectorProps): ReactElemen
         <Text variant="strong" role="heading" className="max-w-full grow pl-1">
           {formatHeading(date, today)}
         </Text>
-        {date !== today && (
-          <BadgeButton
-            color="accent"
-            label={t('common.today')}
-            accessibilityLabel={t('today.backToToday')}
-            onPress={() => onChange(today)}
-          />
-        )}
-        <DateTimeTrigger
-          mode="date"
-          title={t('today.chooseDate')}
-          value={parseLocalDate(date)}
-          maximumDate={now}
-          onChange={(value) => onChange(toLocalDate(value))}
-        >
-          {(openPicker) => (
-            <BadgeButton icon={CalendarDays} label={t('today.calendar')} onPress={openPicker} />
+        <View className="max-w-full flex-row flex-wrap gap-x-2">
+          {date !== today && (
+            <BadgeButton
+              color="accent"
+              label={t('common.today')}
+              accessibilityLabel={t('today.backToToday')}
+              onPress={() => onChange(today)}
+            />
           )}
-        </DateTimeTrigger>
+          <DateTimeTrigger
+            mode="date"
+            title={t('today.chooseDate')}
+            value={parseLocalDate(date)}
+            maximumDate={now}
+            onChange={(value) => onChange(toLocalDate(value))}
+          >
+            {(openPicker) => (
+              <BadgeButton icon={CalendarDays} label={t('today.calendar')} onPress={openPicker} />
+            )}
+          </DateTimeTrigger>
+        </View>
       </View>
       <DateStrip selectedDate={date} today={today} onChange={onChange} />
     </View>

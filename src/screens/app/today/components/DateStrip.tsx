@@ -50,7 +50,7 @@ export function DateStrip({ selectedDate, today, onChange }: DateStripProps): Re
             <Text
               variant="strong"
               maxFontSizeMultiplier={1.5}
-              className={cn(isSelected && 'text-accent-foreground')}
+              className={cn('text-[17px]', isSelected && 'text-accent-foreground')}
             >
               {formatDate(date, 'day')}
             </Text>

@@ -70,6 +70,13 @@ test('Drug search', async ({ page, context, session }) => {
   await captureScreen(page, 'drug-search-offline');
 });
 
+test('A medication that is already listed', async ({ page, demoSession }) => {
+  await openApp(page, demoSession);
+  await searchDrugs(page, 'norvasc 5');
+  await pressButton(page, /^Amlodipine 5 mg/);
+  await captureScreen(page, 'medication-duplicate');
+});
+
 test('The medication form', async ({ page, session }) => {
   await openApp(page, session);
   await searchDrugs(page, 'hyzaar');
@@ -91,6 +98,7 @@ test('The dose checklist', async ({ page, session }) => {
   });
   await page.clock.setSystemTime(`${DATE}T08:04Z`);
   await openApp(page, session);
+  await captureScreen(page, 'today-doses-due');
   await captureChecklist(page, 'doses-due');
   await pressButton(page, 'Taken: Amlodipine 5 mg · Morning');
   await pressButton(page, `Skipped: ${LONG_NAME} · Morning`);

@@ -12,6 +12,9 @@ test('the weight sheet', async ({ page, demoSession }) => {
   await getField(page, 'Weight').fill('712');
   await pressButton(page, 'Save');
   await captureScreen(page, 'weight-invalid');
+  await getField(page, 'Weight').fill('157');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'weight-implausible');
 });
 
 test('weight history without entries', async ({ page, session }) => {

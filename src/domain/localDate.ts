@@ -2,7 +2,6 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar date as `yyyy-MM-dd`. Such strings compare in date order. */
 export type LocalDate = string;
@@ -20,7 +19,7 @@ export function toLocalDate(instant: Date): LocalDate {
 
 /** Returns the start of `date` in the phone's time zone. */
 export function parseLocalDate(date: LocalDate): Date {
-  return parseISO(date);
+  return new Date(`${date}T00:00:00`);
 }
 
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {

@@ -1,5 +1,4 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { parseISO } from 'date-fns/parseISO';
 import { toLocalDate, type LocalDate } from './localDate';
 
 /** A wall-clock time as `HH:mm`. Such strings compare in time order. */
@@ -34,7 +33,7 @@ export function toClockTime(instant: Date): ClockTime {
  * change moves forward; a repeated time is its first occurrence.
  */
 export function toInstant({ date, time }: LocalDateTime): Date {
-  return parseISO(`${date}T${time}`);
+  return new Date(`${date}T${time}:00`);
 }
 
 /** Returns the default instant of a record added for `date`: that date at the current time. */

@@ -11,11 +11,18 @@ interface TabLayoutProps {
   title: string;
   /** For a screen that scrolls its own content. */
   scrollRef?: RefObject<ScrollView | null>;
+  /** Keeps the visible cards still when one above them changes height. */
+  anchorsContent?: boolean;
   children: ReactNode;
 }
 
 /** The frame of a tab: a rounded header above cards that scroll and can be pulled to refresh. */
-export function TabLayout({ title, scrollRef, children }: TabLayoutProps): ReactElement {
+export function TabLayout({
+  title,
+  scrollRef,
+  anchorsContent,
+  children,
+}: TabLayoutProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isRefreshing, refreshRecords } = useRefresh();
@@ -38,6 +45,7 @@ export function TabLayout({ title, scrollRef, children }: TabLayoutProps): React
         ref={scrollRef ?? defaultScrollRef}
         // Sheets are React children of this view, which would otherwise take their first tap.
         keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={anchorsContent ? { minIndexForVisible: 0 } : undefined}
         contentContainerClassName="grow gap-3 px-4 pt-10 pb-10"
         refreshControl={
           <RefreshControl

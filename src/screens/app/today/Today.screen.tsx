@@ -22,7 +22,7 @@ export function TodayScreen(): ReactElement {
   const [date, selectDate] = useSelectedDate();
   const { scrollRef, onChecklistLayout } = useNotificationNavigation(selectDate);
   return (
-    <TabLayout title={t('common.appName')} scrollRef={scrollRef}>
+    <TabLayout anchorsContent title={t('common.appName')} scrollRef={scrollRef}>
       <DateSelector date={date} onChange={selectDate} />
       <DueDosesCard date={date} />
       <SaltCard date={date} />

@@ -21,6 +21,8 @@
 }
 
 @theme inline static {
+  /* HeroUI parses this colour in JavaScript, so it must be a plain value. */
+  --color-default-hover: var(--fill-pressed);
   --color-track: var(--track);
   --color-salt: var(--salt);
   --color-salt-over: var(--salt-over);
@@ -54,6 +56,7 @@
       --fill: #ececee;
       --default: #ececee;
       --segment: #ffffff;
+      --fill-pressed: #dedee2;
       --track: #92929b;
       --separator: #e4e4e7;
       --foreground: #18181b;
@@ -81,6 +84,7 @@
       --fill: #27272a;
       --default: #27272a;
       --segment: #46464c;
+      --fill-pressed: #343438;
       --track: #66666f;
       --separator: #2c2c30;
       --foreground: #fcfcfc;

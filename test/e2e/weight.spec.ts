@@ -80,3 +80,17 @@ test('a weight that may be in pounds is saved only after a question', async ({ p
 
   await expect.poll(() => session.pullRecords('weightEntry')).toMatchObject([{ kg: 157 }]);
 });
+
+test.describe('in de-DE', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('a weight typed with a decimal point shows with a comma', async ({ page, session }) => {
+    await openApp(page, session);
+    await pressButton(page, 'Add weight');
+
+    await getField(page, 'Weight').fill('70.4');
+    await pressButton(page, 'Save');
+
+    await expect(getText(page, '70,4 kg')).toBeVisible();
+  });
+});

@@ -1,7 +1,7 @@
 import { getButton, getField, getText, pressButton, signIn } from './support/actions';
 import { APP_URL } from './support/addresses';
 import { createApiSession, generateEmail } from './support/api';
-import { expect, test } from './support/fixtures';
+import { expect, SAFE_AREA_INSETS, test } from './support/fixtures';
 import { completeProfileSetup, fillPersonalStep } from './support/profileSetup';
 
 test.beforeEach(async ({ page }) => {
@@ -13,6 +13,22 @@ test('does not start sign-in before the disclaimer is accepted', async ({ page, 
 
   await expect(getText(page, 'Tick the box to continue')).toBeVisible();
   expect(context.pages()).toHaveLength(1);
+});
+
+test('keeps the sign-in button above the bottom inset when an error shows', async ({
+  page,
+  context,
+}) => {
+  await getButton(page, 'Sign in with email').waitFor();
+  await context.setOffline(true);
+
+  await pressButton(page, 'Sign in with email');
+  await getText(page, 'Tick the box to continue').waitFor();
+
+  const bottomMargin = await getButton(page, 'Sign in with email').evaluate(
+    (button) => window.innerHeight - button.getBoundingClientRect().bottom,
+  );
+  expect(bottomMargin).toBeGreaterThanOrEqual(SAFE_AREA_INSETS.bottom);
 });
 
 test('stores the profile of a new user on the server', async ({ page }) => {

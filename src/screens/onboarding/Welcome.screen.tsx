@@ -45,7 +45,9 @@ export function WelcomeScreen(): ReactElement {
             isInvalid={isSubmitted && !isAccepted}
             onChange={setIsAccepted}
           />
-          {isSubmitted && !isOnline && <FieldError message={t('onboarding.signInOffline')} />}
+          {isSubmitted && isAccepted && !isOnline && (
+            <FieldError message={t('onboarding.signInOffline')} />
+          )}
           {status === 'failed' && isOnline && <FieldError message={t('onboarding.signInFailed')} />}
           <Button
             label={t('onboarding.signIn')}

@@ -3,7 +3,7 @@ import { buildProfile } from '../../support/builders';
 import { createApiSession, DEMO_EMAIL, type ApiSession } from './api';
 
 /** The status bar and home bar of a 390 by 844 phone. */
-const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+export const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 interface Fixtures {
   /** A new account that has a profile and no other records. */

@@ -13,8 +13,8 @@ const SLIDES = [
   { name: 'report', Illustration: ReportIllustration },
 ] as const;
 
-/** The height that the rest of Welcome needs, so that a short phone shows the sign-in button. */
-const RESERVED_HEIGHT = 490;
+/** The height of the rest of Welcome with one error line, so that the sign-in button shows. */
+const RESERVED_HEIGHT = 524;
 const MIN_ILLUSTRATION_SIZE = 220;
 const HORIZONTAL_MARGIN = 20;
 

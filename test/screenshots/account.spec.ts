@@ -33,8 +33,10 @@ test('Settings offline', async ({ context, page, session }) => {
   await openApp(page, session);
   await context.setOffline(true);
   await saveSaltTarget(page, '5');
+  await getText(page, '1 record waiting to sync').scrollIntoViewIfNeeded();
   await captureScreen(page, 'today-sync-waiting');
   await pressButton(page, 'Settings');
+  await getText(page, '1 record waiting to sync').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-offline');
   await pressButton(page, 'Sign out');
   await captureScreen(page, 'sign-out-unsynced');
@@ -56,7 +58,7 @@ test('rejected records', async ({ page, session }) => {
     ),
     buildChange('medication', medication, '2999-01-01T00:00:00.000Z'),
   ]);
-  await getButton(page, 'Review').waitFor();
+  await getButton(page, 'Review').scrollIntoViewIfNeeded();
   await captureScreen(page, 'today-sync-rejected');
   await pressButton(page, 'Review');
   await captureScreen(page, 'sync-rejected');

@@ -1,4 +1,11 @@
-import { getPastDate, openApp, openTab, pressButton, selectOption } from '../e2e/support/actions';
+import {
+  getPastDate,
+  getText,
+  openApp,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../e2e/support/actions';
 import { test } from '../e2e/support/fixtures';
 import { getGraph } from '../e2e/support/graphs';
 import { buildDish, buildMeal, buildReading, buildWeightEntry } from '../support/builders';
@@ -74,6 +81,7 @@ test('Graphs with sparse, flat and extreme values', async ({ page, session }) =>
   await selectOption(page, 'Salt and pressure');
   await captureScreen(page, 'graph-extreme');
   await selectOption(page, 'Salt');
+  await getText(page, saltyDish.name).scrollIntoViewIfNeeded();
   await captureScreen(page, 'graph-long-dish-name');
   await selectOption(page, 'Weight');
   await captureScreen(page, 'graph-flat');

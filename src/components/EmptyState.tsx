@@ -16,7 +16,7 @@ interface EmptyStateProps {
   className?: string;
 }
 
-/** Fills the place of content that is empty, offline, denied or failed. */
+/** Replaces content that is empty, offline, denied or failed. */
 export function EmptyState({
   icon,
   color,

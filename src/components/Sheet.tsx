@@ -21,7 +21,7 @@ export function useSheetControl(): SheetControl {
 interface SheetProps {
   control: SheetControl;
   title: string;
-  /** The place to focus the first field, so that the keyboard rises with the sheet. */
+  /** The parent focuses the first field here, so that the keyboard rises with the sheet. */
   onOpening?: () => void;
   /** The parent unmounts the sheet here. */
   onClosed: () => void;

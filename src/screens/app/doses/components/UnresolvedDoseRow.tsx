@@ -22,7 +22,7 @@ function formatDoseLabel({ medication, timing }: ScheduledDose): string {
   return joinDetails(medication.name, formatTimings([timing]));
 }
 
-/** Stays in place once used, so that a repeated tap does not land on Skipped. */
+/** Stays mounted once used, so that a repeated tap does not land on Skipped. */
 function SnoozeButton({
   dose,
   isDisabled,
